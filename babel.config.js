@@ -1,0 +1,8 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // The app and the native share targets run the same .sql resources.
+    ['babel-plugin-inline-import', { extensions: ['.sql'] }],
+    'react-native-worklets/plugin'
+  ]
+}
