@@ -1,0 +1,3 @@
+export function createBrowserConversionWorker () {
+  return { Host: () => null }
+}

@@ -1,0 +1,3 @@
+export function createNodeConversionWorker () {
+  return { Host: () => null }
+}

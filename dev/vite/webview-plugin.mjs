@@ -1,0 +1,3 @@
+export function createWebviewPlugin () {
+  return { name: 'webview' }
+}

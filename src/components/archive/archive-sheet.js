@@ -1,0 +1,3 @@
+export function ArchiveSheet () {
+  return null
+}

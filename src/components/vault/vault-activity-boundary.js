@@ -1,0 +1,3 @@
+export function VaultActivityBoundary ({ children }) {
+  return children
+}

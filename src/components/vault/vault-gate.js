@@ -1,0 +1,3 @@
+export function VaultGate ({ children }) {
+  return children
+}

@@ -1,0 +1,3 @@
+export function VideoViewer () {
+  return null
+}

@@ -1,0 +1,3 @@
+export function buildNameTokens (name) {
+  return name.toLowerCase()
+}

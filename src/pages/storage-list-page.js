@@ -1,0 +1,3 @@
+export function StorageListPage () {
+  return null
+}

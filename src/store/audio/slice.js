@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+export const audioSlice = createSlice({ name: 'audio', initialState: {}, reducers: {} })
