@@ -1,0 +1,34 @@
+// A labelled button: primary, secondary, destructive or text.
+
+import { createStyles } from '#src/styles/create-styles.js'
+import { sizes, spacing } from '#src/styles/spacing.js'
+
+import { Icon } from './icon.js'
+import { Text } from './text.js'
+import { Touchable } from './touchable.js'
+
+const LABEL_COLORS = { primary: 'onAccent', secondary: 'text', destructive: 'onAccent', text: 'accent' }
+
+export function Button ({ label, icon, variant = 'primary', color = LABEL_COLORS[variant], style, ...touchableProps }) {
+  const styles = useStyles()
+  const isBoxed = variant !== 'text'
+  return (
+    <Touchable label={label} style={[styles.button, isBoxed && styles.box, styles[variant], style]} {...touchableProps}>
+      {icon && <Icon icon={icon} size={18} color={color} />}
+      <Text variant={isBoxed ? 'secondary' : 'body'} color={color} isBold={isBoxed} style={[styles.label, isBoxed && styles.boxLabel]}>
+        {label}
+      </Text>
+    </Touchable>
+  )
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  box: { minHeight: sizes.button, paddingHorizontal: 20, paddingVertical: spacing.sm },
+  primary: { backgroundColor: colors.accent },
+  secondary: { borderWidth: sizes.line, borderColor: colors.border },
+  destructive: { backgroundColor: colors.error },
+  text: { paddingHorizontal: spacing.sm },
+  label: { flexShrink: 1, textAlign: 'center' },
+  boxLabel: { textTransform: 'uppercase', letterSpacing: 0.5 }
+}))

@@ -1,0 +1,40 @@
+// A compact filter or tab, with an optional trailing icon.
+
+import { View } from 'react-native'
+
+import { createStyles } from '#src/styles/create-styles.js'
+import { sizes, spacing } from '#src/styles/spacing.js'
+
+import { Icon } from './icon.js'
+import { Text } from './text.js'
+import { Touchable } from './touchable.js'
+
+export function Chip ({ label, icon, isSelected = false, style, ...touchableProps }) {
+  const styles = useStyles()
+  const color = isSelected ? 'accent' : 'textSecondary'
+  return (
+    <Touchable label={label} aria-selected={isSelected} style={[styles.target, style]} {...touchableProps}>
+      <View style={[styles.chip, isSelected && styles.selectedChip]}>
+        <Text variant='secondary' color={color} numberOfLines={1} style={styles.label}>{label}</Text>
+        {icon && <Icon icon={icon} size={14} color={color} />}
+      </View>
+    </Touchable>
+  )
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  target: { justifyContent: 'center' },
+  chip: {
+    minHeight: 34,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderWidth: sizes.line,
+    borderColor: colors.border
+  },
+  selectedChip: { borderColor: colors.accent, backgroundColor: colors.accentWash },
+  label: { flexShrink: 1 }
+}))

@@ -1,0 +1,37 @@
+// A sheet of actions or choices. Selecting one closes the sheet and then calls its onSelect.
+
+import Check from 'lucide-react-native/icons/check'
+
+import { Divider } from './divider.js'
+import { Icon } from './icon.js'
+import { Row } from './row.js'
+import { Sheet } from './sheet.js'
+
+export function MenuSheet ({ options, onClose, ...sheetProps }) {
+  function selectOption (option) {
+    onClose()
+    option.onSelect()
+  }
+
+  return (
+    <Sheet onClose={onClose} {...sheetProps}>
+      {options.map((option, index) => [
+        (index === 0 || option.startsGroup) && <Divider key={`divider-${index}`} />,
+        <Row
+          key={index}
+          label={option.label}
+          detail={option.detail}
+          value={option.value}
+          icon={option.icon}
+          iconColor={option.iconColor}
+          color={option.isDestructive ? 'error' : undefined}
+          isSelected={option.isSelected}
+          isDisabled={option.isDisabled}
+          onPress={() => selectOption(option)}
+        >
+          {option.isSelected && <Icon icon={Check} size={18} color='accent' />}
+        </Row>
+      ])}
+    </Sheet>
+  )
+}
