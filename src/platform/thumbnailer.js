@@ -6,14 +6,12 @@ const { SheafThumbnailer } = NativeModules
 
 export const thumbnailer = {
   /** Resolves with the upright size and the duration of the source, each null where it is unknown. */
-  async createThumbnail ({ sourcePath, kind, outputPath, maxSizePx, exifOrientation }) {
+  async createThumbnail ({ sourcePath, kind, outputPath, maxSizePx }) {
     const { width, height, durationMs } = await SheafThumbnailer.createThumbnail({
       sourcePath,
       kind,
       outputPath,
-      maxSizePx: Math.round(maxSizePx),
-      // Native code reads 0 as "use the orientation of the source".
-      exifOrientation: exifOrientation ?? 0
+      maxSizePx: Math.round(maxSizePx)
     })
     // Native code reports an unknown value as 0.
     return { width: width || null, height: height || null, durationMs: durationMs || null }
