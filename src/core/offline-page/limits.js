@@ -1,0 +1,20 @@
+// Size and time limits of the offline page. docs/documents.md lists them for users.
+
+import { AppError } from '../errors.js'
+
+export const MEGABYTE = 1024 * 1024
+
+// The most that one bridge message carries.
+export const MAX_READ_BYTES = 256 * 1024
+
+// The most that the page holds of a file that must be parsed whole.
+export const MAX_INPUT_BYTES = 100 * MEGABYTE
+
+export const DEFAULT_TIMEOUT_MS = 60_000
+
+export function assertInputSize (sizeBytes, maxSizeBytes = MAX_INPUT_BYTES) {
+  if (sizeBytes <= maxSizeBytes) return
+  throw new AppError('TOO_LARGE', `assertInputSize: sizeBytes ${sizeBytes} exceeds maxSizeBytes ${maxSizeBytes}`, {
+    userMessage: `Sheaf previews files of this type up to ${maxSizeBytes / MEGABYTE} MB.`
+  })
+}

@@ -1,0 +1,25 @@
+// Every operation by name. A module, with its libraries, loads when its operation first runs.
+// An operation is `async (bytes, options) => result`, exported under the operation's name.
+
+import { AppError } from '#src/core/errors.js'
+
+// An operation runs in the Worker, where a timeout can stop it, unless it has `requiresDom: true`.
+const OPERATIONS = {
+  decodeText: { load: () => import('./decode-text.js') },
+  rasterizeImage: { load: () => import('./rasterize-image.js') },
+  rasterizeSvg: { load: () => import('./rasterize-svg.js'), requiresDom: true }
+}
+
+function getOperation (operationName) {
+  if (Object.hasOwn(OPERATIONS, operationName)) return OPERATIONS[operationName]
+  throw new AppError('UNKNOWN_OPERATION', `getOperation: no operation is named "${operationName}"`)
+}
+
+export function requiresDom (operationName) {
+  return getOperation(operationName).requiresDom === true
+}
+
+export async function runOperation ({ operationName, bytes, options }) {
+  const operationModule = await getOperation(operationName).load()
+  return operationModule[operationName](bytes, options)
+}

@@ -1,0 +1,28 @@
+// Entry point of the offline page. The app calls these handlers; everything else loads on demand.
+
+/* global WORKER_SOURCE */
+
+import { connectToApp } from './runtime/app-channel.js'
+import { createChunkLoader } from './runtime/chunk-loader.js'
+import { createFileReader } from './runtime/file-reader.js'
+import { createOperationRunner } from './runtime/operation-runner.js'
+
+function executeScript (name) {
+  return new Promise((resolve, reject) => {
+    const script = document.createElement('script')
+    script.src = name
+    script.onload = resolve
+    script.onerror = () => reject(new Error(`executeScript: chunk "${name}" failed to load`))
+    document.head.append(script)
+  })
+}
+
+const chunkLoader = createChunkLoader(executeScript)
+const runOperation = createOperationRunner({ chunkLoader, workerSource: WORKER_SOURCE })
+
+const channel = connectToApp({
+  async runOperation ({ operationName, file, options, timeoutMs }) {
+    const bytes = file && await createFileReader(channel, file).readAll({ maxBytes: options.maxBytes })
+    return runOperation(operationName, bytes, options, { timeoutMs })
+  }
+})
