@@ -4,6 +4,8 @@ import { createHash } from 'node:crypto'
 import { fileURLToPath } from 'node:url'
 import { rolldown } from 'rolldown'
 
+import { LIBRARY_PLUGINS } from './library-plugins.mjs'
+
 export const PROJECT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url))
 
 const CHUNK_ENTRIES = { registry: 'src/webview/operations/registry.js' }
@@ -11,12 +13,16 @@ const CHUNK_ENTRIES = { registry: 'src/webview/operations/registry.js' }
 // iOS 16.0, and the WebView of an Android 11 phone that has had some updates.
 const TARGETS = ['safari16', 'chrome90']
 
+// What the bundler writes for import() in CommonJS output.
+const DYNAMIC_IMPORT_PATTERN = /Promise\.resolve\(\)\.then\(\(\)=>require\("\.\/([\w.-]+)"\)\)/g
+
 async function bundle ({ input, define, output }) {
   const build = await rolldown({
     input,
     cwd: PROJECT_DIRECTORY,
     platform: 'browser',
-    transform: { target: TARGETS, define: { 'process.env.NODE_ENV': '"production"', ...define } }
+    plugins: LIBRARY_PLUGINS,
+    transform: { target: TARGETS, define: { 'process.env.NODE_ENV': '"production"', 'import.meta': '{}', ...define } }
   })
   try {
     return (await build.generate({ minify: true, comments: false, ...output })).output
@@ -26,8 +32,10 @@ async function bundle ({ input, define, output }) {
 }
 
 // Wraps a CommonJS chunk in the call that src/webview/runtime/chunk-loader.js expects.
-function wrapChunk ({ fileName, code, imports }) {
-  const body = code.replace(/\bimport\((["'`])\.\/([\w.-]+\.js)\1\)/g, 'importChunk("$2")')
+function wrapChunk ({ fileName, code, imports, dynamicImports }) {
+  const body = code.replace(DYNAMIC_IMPORT_PATTERN, 'importChunk("$1")')
+  const missedName = dynamicImports.find(name => name !== fileName && !body.includes(`importChunk("${name}")`))
+  if (missedName) throw new Error(`wrapChunk: the import of ${missedName} in ${fileName} does not match DYNAMIC_IMPORT_PATTERN`)
   return `defineChunk({name:"${fileName}",dependencyNames:${JSON.stringify(imports)},factory:function(exports,require,importChunk){${body}\n}})`
 }
 

@@ -10,6 +10,9 @@ export const MAX_READ_BYTES = 256 * 1024
 // The most that the page holds of a file that must be parsed whole.
 export const MAX_INPUT_BYTES = 100 * MEGABYTE
 
+// The sum of the entries of a DOCX, XLSX or PPTX package.
+export const MAX_UNPACKED_BYTES = 400 * MEGABYTE
+
 export const DEFAULT_TIMEOUT_MS = 60_000
 
 export function assertInputSize (sizeBytes, maxSizeBytes = MAX_INPUT_BYTES) {

@@ -6,6 +6,8 @@ import { AppError } from '#src/core/errors.js'
 // An operation runs in the Worker, where a timeout can stop it, unless it has `requiresDom: true`.
 const OPERATIONS = {
   decodeText: { load: () => import('./decode-text.js') },
+  openOfficeFile: { load: () => import('./open-office-file.js') },
+  readWorkbook: { load: () => import('./read-workbook.js') },
   rasterizeImage: { load: () => import('./rasterize-image.js') },
   rasterizeSvg: { load: () => import('./rasterize-svg.js'), requiresDom: true }
 }
