@@ -57,7 +57,8 @@ const tables = [
   )`,
   createPendingImports,
   'CREATE TABLE pending_deletions (file_id TEXT PRIMARY KEY NOT NULL, relative_path TEXT NOT NULL)',
-  'CREATE TABLE pending_relocations (file_id TEXT PRIMARY KEY NOT NULL, source_relative_path TEXT NOT NULL)'
+  'CREATE TABLE pending_relocations (file_id TEXT PRIMARY KEY NOT NULL, source_relative_path TEXT NOT NULL)',
+  'CREATE TABLE pending_store_scan (requested_at INTEGER NOT NULL)'
 ]
 
 // Every query that serves a screen outside the vault, in JavaScript or native code, reads these views.
@@ -101,6 +102,8 @@ const triggers = [
 ]
 
 const initialRows = [
+  // A new database may replace a lost one, so launch recovery looks for stored files once.
+  `INSERT INTO pending_store_scan (requested_at) VALUES (${NOW_MS})`,
   `INSERT INTO directories (id, parent_id, name, name_key, sort_key, is_vault, is_system, created_at) VALUES
     ('${ROOT_DIRECTORY_ID}', NULL, 'Browse', 'browse', '', 0, 1, ${NOW_MS}),
     ('${INBOX_DIRECTORY_ID}', '${ROOT_DIRECTORY_ID}', 'Inbox', 'inbox', '', 0, 1, ${NOW_MS}),

@@ -1,0 +1,56 @@
+// Opens the database, and replaces it with a new one when it is damaged.
+
+import { migrateDatabase } from './migrations.js'
+
+const PRAGMAS = [
+  // The share targets and file providers are other processes on the same database.
+  'busy_timeout = 5000',
+  'journal_mode = WAL',
+  'foreign_keys = ON',
+  // Overwrites deleted rows, such as the indexed text of a file that moves to the vault.
+  'secure_delete = ON'
+]
+
+const getMarkerPath = paths => `${paths.databasePath}.damaged`
+
+/** Asks the next launch to verify the database. A full check on every launch would grow with the library. */
+export async function markDatabaseDamaged ({ fileSystem, paths }) {
+  if (!await fileSystem.exists(getMarkerPath(paths))) await fileSystem.writeBytes(getMarkerPath(paths), new Uint8Array())
+}
+
+async function connect ({ database, platform }) {
+  await platform.database.open()
+  for (const pragma of PRAGMAS) await database.query(`PRAGMA ${pragma}`)
+  await migrateDatabase(database)
+}
+
+async function connectIfIntact (library) {
+  try {
+    await connect(library)
+    if (!await library.fileSystem.exists(getMarkerPath(library.paths))) return true
+    const [result] = await library.database.query('PRAGMA quick_check(1)')
+    return result.quick_check === 'ok'
+  } catch (error) {
+    if (error.code !== 'DATABASE_CORRUPT') throw error
+    return false
+  }
+}
+
+// The damaged file still holds names, vault names among them, so it is kept in the protected directory.
+async function setDatabaseAside ({ fileSystem, paths, platform, getTime }) {
+  await platform.database.close()
+  const outputDirectory = `${paths.getFilesDirectory({ isVault: true })}/damaged-databases/${getTime()}`
+  await fileSystem.makeDirectory(outputDirectory)
+  for (const suffix of ['-shm', '-wal', '']) {
+    const path = paths.databasePath + suffix
+    if (await fileSystem.exists(path)) await fileSystem.moveFile(path, `${outputDirectory}/database${suffix}`)
+  }
+}
+
+export async function openDatabase (library) {
+  if (!await connectIfIntact(library)) {
+    await setDatabaseAside(library)
+    await connect(library)
+  }
+  await library.fileSystem.remove(getMarkerPath(library.paths))
+}

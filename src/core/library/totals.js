@@ -1,0 +1,40 @@
+// File counts and sizes, read from the totals that triggers maintain wherever one exists.
+
+import { describeSource } from './listing-sources.js'
+import { querySelection } from './selection-sql.js'
+
+/** Returns [{ typeGroup, fileCount, sizeBytes }] for the files outside the vault, or inside it. */
+export function getTypeTotals (library, { isVault = false } = {}) {
+  return library.database.query(
+    'SELECT type_group AS typeGroup, file_count AS fileCount, size_bytes AS sizeBytes FROM type_totals WHERE is_vault = ?',
+    [Number(isVault)]
+  )
+}
+
+export function sumTotals (totals) {
+  return {
+    fileCount: totals.reduce((sum, { fileCount }) => sum + fileCount, 0),
+    sizeBytes: totals.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0)
+  }
+}
+
+/** For a directory source, counts its own files and not those of its descendants. */
+export async function getListingTotals (library, { source }) {
+  const { from, where, params, directory, typeGroups } = await describeSource(library, source)
+  if (directory) return sumTotals([directory])
+  if (typeGroups) return sumTotals((await getTypeTotals(library)).filter(({ typeGroup }) => typeGroups.includes(typeGroup)))
+  const [totals] = await library.database.query(
+    `SELECT count(*) AS fileCount, coalesce(sum(size_bytes), 0) AS sizeBytes FROM ${from} WHERE ${where}`,
+    params
+  )
+  return totals
+}
+
+/** Counts the selected items and everything inside them. */
+export async function getSelectionTotals (library, { selection }) {
+  const [totals] = await querySelection(library.database, selection, `
+    SELECT count(*) AS fileCount, coalesce(sum(size_bytes), 0) AS sizeBytes,
+      (SELECT count(*) FROM selected_directories) AS directoryCount
+    FROM files WHERE id IN selected_files`)
+  return totals
+}

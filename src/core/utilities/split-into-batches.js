@@ -1,0 +1,7 @@
+export function splitIntoBatches (items, batchSize) {
+  const batches = []
+  for (let startIndex = 0; startIndex < items.length; startIndex += batchSize) {
+    batches.push(items.slice(startIndex, startIndex + batchSize))
+  }
+  return batches
+}
