@@ -15,6 +15,8 @@ const UNCOMPILED_PACKAGES = [
   '@exodus/bytes',
   '@zip.js',
   'marked',
+  'ass-compiler',
+  'iso-639-2',
   'music-metadata',
   'strtok3',
   'token-types',

@@ -36,6 +36,8 @@ export function createPaths ({ storeDirectory, cacheDirectory }) {
     storeDirectory,
     cacheDirectory,
     databasePath: `${storeDirectory}/${DATABASE_NAME}`,
+    // Android shares files only from the cache directory, so copies of vault files go here too.
+    getShareDirectory: () => `${cacheDirectory}/share`,
     resolvePath,
     getFilesDirectory: ({ isVault }) => isVault ? vaultDirectory : `${storeDirectory}/files`,
     getPendingDirectory: ({ isVault }) => `${getStoreRoot(isVault)}/pending-imports`,

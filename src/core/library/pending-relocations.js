@@ -19,6 +19,7 @@ async function relocateBytes (library, row) {
 // Erases what remains outside the vault: staged share copies, cached images, and old pages in the write-ahead log.
 async function eraseTraces ({ database, fileSystem, paths, platform }) {
   await fileSystem.remove(paths.getTemporaryDirectory({ isVault: false }))
+  await fileSystem.remove(paths.getShareDirectory())
   await platform.imageCache.clear()
   await database.query('PRAGMA wal_checkpoint(TRUNCATE)')
 }

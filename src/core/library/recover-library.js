@@ -41,6 +41,7 @@ async function recoverStoredFiles (library) {
 export async function recoverLibrary (library) {
   await library.runExclusive(() => completePendingRelocations(library))
   await completePendingDeletions(library)
+  await library.fileSystem.remove(library.paths.getShareDirectory())
   await recoverScope(library, { isVault: false })
   await recoverScope(library, { isVault: true })
   await recoverStoredFiles(library)

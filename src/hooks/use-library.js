@@ -1,0 +1,7 @@
+import { useContext } from 'react'
+
+import { LibraryContext } from './app-context.js'
+
+export function useLibrary () {
+  return useContext(LibraryContext)
+}

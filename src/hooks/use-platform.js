@@ -1,0 +1,5 @@
+import { useLibrary } from './use-library.js'
+
+export function usePlatform () {
+  return useLibrary().platform
+}

@@ -1,0 +1,48 @@
+// Endpoints for files and directories. The library's itemsChanged event invalidates them.
+
+import { createDirectory } from '#src/core/library/create-directory.js'
+import { getAncestors, getDirectory, getFile, getFiles } from '#src/core/library/get-items.js'
+import { listFileIds, listItems } from '#src/core/library/list-items.js'
+import { renameItem } from '#src/core/library/rename-item.js'
+import { getListingTotals, getSelectionTotals, getTypeTotals } from '#src/core/library/totals.js'
+import { api } from '#src/store/api.js'
+
+const toQuery = coreFunction => args => library => coreFunction(library, args)
+const defineItemQuery = coreFunction => ({ query: toQuery(coreFunction), providesTags: ['Items'] })
+
+export const libraryApi = api.injectEndpoints({
+  endpoints: build => ({
+    listItems: build.infiniteQuery({
+      infiniteQueryOptions: {
+        initialPageParam: { cursor: null },
+        getNextPageParam: ({ nextCursor }) => nextCursor ? { cursor: nextCursor } : undefined
+      },
+      query: ({ queryArg, pageParam }) => library => listItems(library, { ...queryArg, ...pageParam }),
+      providesTags: ['Items']
+    }),
+    listFileIds: build.query(defineItemQuery(listFileIds)),
+    getFile: build.query(defineItemQuery(getFile)),
+    getFiles: build.query(defineItemQuery(getFiles)),
+    getDirectory: build.query(defineItemQuery(getDirectory)),
+    getAncestors: build.query(defineItemQuery(getAncestors)),
+    getSelectionTotals: build.query(defineItemQuery(getSelectionTotals)),
+    getListingTotals: build.query(defineItemQuery(getListingTotals)),
+    getTypeTotals: build.query(defineItemQuery(getTypeTotals)),
+    createDirectory: build.mutation({ query: toQuery(createDirectory) }),
+    renameItem: build.mutation({ query: toQuery(renameItem) })
+  })
+})
+
+export const {
+  useListItemsInfiniteQuery,
+  useListFileIdsQuery,
+  useGetFileQuery,
+  useGetFilesQuery,
+  useGetDirectoryQuery,
+  useGetAncestorsQuery,
+  useGetSelectionTotalsQuery,
+  useGetListingTotalsQuery,
+  useGetTypeTotalsQuery,
+  useCreateDirectoryMutation,
+  useRenameItemMutation
+} = libraryApi

@@ -1,3 +1,0 @@
-import { createSlice } from '@reduxjs/toolkit'
-
-export const selectionSlice = createSlice({ name: 'selection', initialState: {}, reducers: {} })
