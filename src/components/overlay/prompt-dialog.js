@@ -6,7 +6,7 @@ import { Dialog } from '#src/components/common/dialog.js'
 import { TextField } from '#src/components/common/text-field.js'
 import { getUserMessage } from '#src/core/errors.js'
 
-export function PromptDialog ({ isOpen, close, title, message, label, initialValue = '', confirmLabel = 'Save', isSecure, onSubmit }) {
+export function PromptDialog ({ isOpen, close, title, message, initialValue = '', confirmLabel = 'Save', onSubmit, ...fieldProps }) {
   const [value, setValue] = useState(initialValue)
   const [errorMessage, setErrorMessage] = useState(null)
   const [isSubmitting, setIsSubmitting] = useState(false)
@@ -18,7 +18,7 @@ export function PromptDialog ({ isOpen, close, title, message, label, initialVal
       await onSubmit?.(value)
       close(value)
     } catch (error) {
-      setErrorMessage(error.userMessage ?? getUserMessage(error))
+      setErrorMessage(getUserMessage(error))
       setIsSubmitting(false)
     }
   }
@@ -42,14 +42,13 @@ export function PromptDialog ({ isOpen, close, title, message, label, initialVal
     <Dialog isOpen={isOpen} onClose={close} onScrimPress={closeIfUnchanged} title={title} message={message} actions={actions}>
       <TextField
         autoFocus
-        label={label}
         value={value}
         error={errorMessage}
-        isSecure={isSecure}
         returnKeyType='done'
         submitBehavior='submit'
         onChangeText={changeValue}
         onSubmitEditing={submitValue}
+        {...fieldProps}
       />
     </Dialog>
   )
