@@ -1,0 +1,47 @@
+// The root component. It takes a platform object, or the store and library that createStore built from one.
+
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+
+import { NavigationProvider } from '#src/components/navigation/navigation-provider.js'
+import { ErrorBoundary } from '#src/components/shell/error-boundary.js'
+import { LibraryGate } from '#src/components/shell/library-gate.js'
+import { Shell } from '#src/components/shell/shell.js'
+import { ThemeProvider } from '#src/components/shell/theme-provider.js'
+import { VaultActivityBoundary } from '#src/components/vault/vault-activity-boundary.js'
+import { AppProvider } from '#src/hooks/app-context.js'
+import { routes } from '#src/routes.js'
+import { createStore } from '#src/store/create-store.js'
+
+export function App ({ platform, initialPath, ...existingInstances }) {
+  const [{ store, library }] = useState(() => existingInstances.store ? existingInstances : createStore(platform))
+  const ConversionWorkerHost = library.platform.conversionWorker.Host
+
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <SafeAreaProvider>
+        <AppProvider store={store} library={library}>
+          <View aria-hidden style={styles.hiddenHost}><ConversionWorkerHost /></View>
+          <ThemeProvider>
+            <ErrorBoundary>
+              <LibraryGate>
+                <VaultActivityBoundary>
+                  <NavigationProvider initialPath={initialPath}>
+                    <Shell routes={routes} />
+                  </NavigationProvider>
+                </VaultActivityBoundary>
+              </LibraryGate>
+            </ErrorBoundary>
+          </ThemeProvider>
+        </AppProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  hiddenHost: { position: 'absolute' }
+})
