@@ -1,6 +1,6 @@
 // Finds where a query matches in original, unfolded text, by the rules of the index.
 
-import { foldCase, normalizeText } from './fold-text.js'
+import { foldCase, foldText, normalizeText } from './fold-text.js'
 import { parseQuery } from './parse-query.js'
 import { isWordStart } from './tokenize-text.js'
 
@@ -18,6 +18,8 @@ function getSourceOffset (resizes, foldedOffset, isRangeEnd) {
   if (foldedOffset >= foldedEnd) return sourceEnd + foldedOffset - foldedEnd
   return isRangeEnd && foldedOffset > foldedStart ? sourceEnd : sourceStart
 }
+
+const getSourceRange = (resizes, start, end) => ({ start: getSourceOffset(resizes, start, false), end: getSourceOffset(resizes, end, true) })
 
 function foldWithOffsets (text) {
   const resizes = []
@@ -40,7 +42,7 @@ export function findTermMatches (text, terms, maxCountPerTerm = Infinity) {
     while (start !== -1 && matchCount < maxCountPerTerm) {
       const end = start + term.text.length
       if (isWordStart(normalizedText, start) && (term.isPrefix || !/[a-z]/.test(foldedText.charAt(end)))) {
-        matches.push({ start: getSourceOffset(resizes, start, false), end: getSourceOffset(resizes, end, true), termIndex })
+        matches.push({ ...getSourceRange(resizes, start, end), termIndex })
         matchCount++
       }
       start = foldedText.indexOf(term.text, start + 1)
@@ -63,3 +65,15 @@ export function mergeMatches (matches) {
 
 // Returns ordered, disjoint [{ start, end }] in UTF-16 offsets of text; end is exclusive.
 export const findMatchRanges = (text, query) => mergeMatches(findTermMatches(text, parseQuery(query)))
+
+// Like findMatchRanges, but the whole query is one substring, which may start inside a word and hold punctuation.
+export function findSubstringRanges (text, query) {
+  const foldedQuery = foldText(query)
+  if (foldedQuery === '') return []
+  const { foldedText, resizes } = foldWithOffsets(text)
+  const matches = []
+  for (let start = foldedText.indexOf(foldedQuery); start !== -1; start = foldedText.indexOf(foldedQuery, start + foldedQuery.length)) {
+    matches.push(getSourceRange(resizes, start, start + foldedQuery.length))
+  }
+  return mergeMatches(matches)
+}
