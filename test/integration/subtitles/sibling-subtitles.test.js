@@ -1,0 +1,78 @@
+import { findSiblingSubtitles } from '#src/core/subtitles/find-sibling-subtitles.js'
+import { findVideoForSubtitle } from '#src/core/subtitles/find-video-for-subtitle.js'
+import { createTestDirectory, createTestLibrary, importTestFile } from '#test/support/create-test-library.js'
+
+// Imports each path below a new directory, and returns the library with the files in the same order.
+async function createLibraryWith (paths) {
+  const library = await createTestLibrary()
+  const directoryIds = new Map([['', (await createTestDirectory(library, 'Films')).id]])
+  const files = []
+  for (const path of paths) {
+    const segments = path.split('/')
+    const name = segments.pop()
+    let directoryPath = ''
+    for (const segment of segments) {
+      const parentId = directoryIds.get(directoryPath)
+      directoryPath += `/${segment}`
+      if (!directoryIds.has(directoryPath)) directoryIds.set(directoryPath, (await createTestDirectory(library, segment, parentId)).id)
+    }
+    files.push(await importTestFile(library, { name, directoryId: directoryIds.get(directoryPath) }))
+  }
+  return { library, files }
+}
+
+describe.each([
+  ['the same name', 'Film.mkv', 'Film.srt'],
+  ['another case', 'FILM.MKV', 'film.SRT'],
+  ['brackets and wildcards', '[Group] 100%_*.mkv', '[Group] 100%_*.ssa'],
+  ['a decomposed accent', 'Caf\u00E9.mp4', 'Cafe\u0301.vtt'],
+  ['dots in the name', 'The.Film.2020.1080p.mkv', 'The.Film.2020.1080p.en.forced.ass'],
+  ['an underscore before the language', 'Film.avi', 'Film_eng.srt'],
+  ['a Subtitles directory', 'Film.mkv', 'Subtitles/Film.en.srt'],
+  ['a directory for the episode', 'Show S01E02.mkv', 'subs/Show S01E02/2_English.srt'],
+  ['only a language, beside the only video', 'Film.mkv', 'Subs/English.srt']
+])('a subtitle with %s', (description, videoName, subtitlePath) => {
+  test('is offered for the video', async () => {
+    const { library, files: [videoFile, subtitleFile] } = await createLibraryWith([videoName, subtitlePath])
+    expect((await findSiblingSubtitles(library, { videoFile })).map(subtitle => subtitle.file.id)).toEqual([subtitleFile.id])
+  })
+
+  test('leads back to the video', async () => {
+    const { library, files: [videoFile, subtitleFile] } = await createLibraryWith([videoName, subtitlePath])
+    expect(await findVideoForSubtitle(library, { subtitleFile })).toEqual(videoFile)
+  })
+})
+
+describe.each([
+  ['a longer number', ['Show 1.mkv', 'Show 10.srt']],
+  ['a sequel\'s name', ['Film.mkv', 'Film 2.srt']],
+  ['another episode\'s directory', ['Show S01E02.mkv', 'Subs/Show S01E03/2_English.srt']],
+  ['an unrelated directory', ['Film.mkv', 'Extras/Film.srt']],
+  ['a closer matching video', ['Film.mkv', 'Film.Extras.en.srt', 'Film.Extras.mkv']],
+  ['only a language, beside two videos', ['One.mkv', 'Subs/English.srt', 'Two.mkv']]
+])('a subtitle with %s', (description, paths) => {
+  test('is not offered for the video', async () => {
+    const { library, files: [videoFile] } = await createLibraryWith(paths)
+    expect(await findSiblingSubtitles(library, { videoFile })).toEqual([])
+  })
+
+  test('does not lead back to the video', async () => {
+    const { library, files: [videoFile, subtitleFile] } = await createLibraryWith(paths)
+    expect(await findVideoForSubtitle(library, { subtitleFile })).not.toEqual(videoFile)
+  })
+})
+
+test('a text file with the video\'s name is not offered', async () => {
+  const { library, files: [videoFile] } = await createLibraryWith(['Film.mkv', 'Film.txt'])
+  expect(await findSiblingSubtitles(library, { videoFile })).toEqual([])
+})
+
+test('siblings are read as ranges of the name index', async () => {
+  const { library, files: [videoFile] } = await createLibraryWith(['Film.mkv'])
+  const querySpy = jest.spyOn(library.database, 'query')
+  await findSiblingSubtitles(library, { videoFile })
+
+  const [sql, params] = querySpy.mock.calls[0]
+  const plan = await library.database.query(`EXPLAIN QUERY PLAN ${sql}`, params)
+  expect(plan.map(step => step.detail)).toContain('SEARCH files USING INDEX files_by_name_key (directory_id=? AND name_key>? AND name_key<?)')
+})
