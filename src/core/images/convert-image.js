@@ -1,0 +1,65 @@
+// Converts the formats that a system decoder may not read (RAW, TIFF, HDR, SVG) to JPEG or PNG.
+
+import { toByteArray } from 'base64-js'
+
+import { getLongSide } from '#src/core/formats/image-size.js'
+import { findRawPreview, RAW_FORMATS, readRawPreview } from '#src/core/formats/raw-preview.js'
+import { assertInputSize, MAX_INPUT_BYTES, MEGABYTE } from '#src/core/offline-page/limits.js'
+
+const RASTERIZERS = {
+  tiff: { operationName: 'rasterizeImage', maxBytes: MAX_INPUT_BYTES },
+  hdr: { operationName: 'rasterizeImage', maxBytes: MAX_INPUT_BYTES },
+  svg: { operationName: 'rasterizeSvg', maxBytes: 16 * MEGABYTE }
+}
+// Below this, an embedded preview is a thumbnail and a full decode by the system is worth trying.
+const MIN_ADEQUATE_PREVIEW_SIZE_PX = 1024
+
+export function isConvertedFormat (format) {
+  return RAW_FORMATS.includes(format) || format in RASTERIZERS
+}
+
+async function decodeWithSystem (library, { file, outputPath, maxSizePx }) {
+  const sourcePath = library.paths.getFilePath(file)
+  const { width, height } = await library.platform.thumbnailer.createThumbnail({ sourcePath, kind: 'image', outputPath, maxSizePx })
+  return { width, height }
+}
+
+async function convertRaw (library, request) {
+  const { file, outputPath, maxSizePx } = request
+  const path = library.paths.getFilePath(file)
+  const source = { sizeBytes: file.sizeBytes, readBytes: (position, length) => library.fileSystem.readBytes(path, { position, length }) }
+  const preview = await findRawPreview(source, { minSizePx: maxSizePx })
+  if (!preview) return decodeWithSystem(library, request)
+
+  async function writePreview () {
+    await library.fileSystem.writeBytes(outputPath, await readRawPreview(source, preview))
+    return preview.imageSize
+  }
+
+  const isAdequate = getLongSide(preview) >= Math.min(maxSizePx, MIN_ADEQUATE_PREVIEW_SIZE_PX)
+  return isAdequate ? writePreview() : decodeWithSystem(library, request).catch(writePreview)
+}
+
+async function runRasterizer (library, { file, maxSizePx }) {
+  const { operationName, maxBytes } = RASTERIZERS[file.format]
+  assertInputSize(file.sizeBytes, maxBytes)
+  const path = library.paths.getFilePath(file)
+  return library.platform.conversionWorker.run(operationName, { path, format: file.format, maxSizePx })
+}
+
+// The system decoder is the fallback: iOS reads more TIFF variants, and both systems read a mislabelled JPEG or PNG.
+function rasterizeFile (library, request) {
+  async function writeRaster ({ base64, width, height }) {
+    await library.fileSystem.writeBytes(request.outputPath, toByteArray(base64))
+    return { width, height }
+  }
+
+  const decodeOrRethrow = error => decodeWithSystem(library, request).catch(() => Promise.reject(error))
+  return runRasterizer(library, request).then(writeRaster, decodeOrRethrow)
+}
+
+// request is { file, outputPath, maxSizePx }; a RAW preview is copied at its own size.
+// Resolves with the upright size of the source.
+export function convertImage (library, request) {
+  return RAW_FORMATS.includes(request.file.format) ? convertRaw(library, request) : rasterizeFile(library, request)
+}
