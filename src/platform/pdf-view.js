@@ -28,10 +28,11 @@ export function PdfView ({ pageRequest, onLoad, onPageChange, onPasswordRequired
   const pdfRef = useRef(null)
   // Any change of a native prop reloads the document on both systems.
   const [documentProps] = useState(() => createDocumentProps(props))
+  const [mountPageRequest] = useState(pageRequest)
 
   useEffect(() => {
-    if (pageRequest) pdfRef.current.setPage(pageRequest.page)
-  }, [pageRequest])
+    if (pageRequest !== mountPageRequest) pdfRef.current.setPage(pageRequest.page)
+  }, [pageRequest, mountPageRequest])
 
   // A missing and an incorrect password produce the same message.
   const handleError = error => error.message.includes('Password required') ? onPasswordRequired() : onError(error)

@@ -1,0 +1,57 @@
+// Shown in place of a preview: the file's details, and ways to hand it to another app.
+
+import { ScrollView, StyleSheet, View } from 'react-native'
+
+import { FramedSection } from '#src/components/common/framed-section.js'
+import { Text } from '#src/components/common/text.js'
+import { TypeTile } from '#src/components/file/type-tile.js'
+import { formatFullDate } from '#src/core/formats/format-dates.js'
+import { formatSize } from '#src/core/formats/format-values.js'
+import { sizes, spacing } from '#src/styles/spacing.js'
+
+function getMessage ({ file, hasFailed, error }) {
+  if (file.sizeBytes === 0) return 'It is empty.'
+  if (error?.userMessage) return error.userMessage
+  return hasFailed ? 'It may be damaged, or in a form that Sheaf doesn’t read.' : 'Another app may be able to open this type of file.'
+}
+
+function Detail ({ label, value }) {
+  return (
+    <View accessible style={styles.detail}>
+      <Text variant='secondary'>{label}</Text>
+      <Text variant='secondary' color='text' style={styles.value}>{value}</Text>
+    </View>
+  )
+}
+
+// error, when it has a userMessage, explains the failure.
+export function UnsupportedCard ({ file, hasFailed = false, error }) {
+  return (
+    <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+      <View style={styles.column}>
+        <View style={styles.summary}>
+          <TypeTile file={file} size={96} />
+          <Text variant='title' accessibilityRole='header' style={styles.title}>{hasFailed ? "Can't preview this file." : 'No preview'}</Text>
+          <Text variant='secondary' style={styles.message}>{getMessage({ file, hasFailed, error })}</Text>
+        </View>
+        <FramedSection title='File'>
+          <Detail label='Name' value={file.name} />
+          <Detail label='Size' value={formatSize(file.sizeBytes)} />
+          <Detail label='Modified' value={formatFullDate(file.modifiedAt)} />
+        </FramedSection>
+      </View>
+    </ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.xl },
+  column: { width: '100%', maxWidth: sizes.dialogWidth + 2 * spacing.page },
+  summary: { alignItems: 'center', paddingHorizontal: spacing.page, marginBottom: spacing.xl },
+  title: { marginTop: spacing.xl, textAlign: 'center', textTransform: 'uppercase' },
+  message: { maxWidth: 300, marginTop: spacing.md, textAlign: 'center' },
+  detail: { flexDirection: 'row', gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  value: { flex: 1, textAlign: 'right' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingHorizontal: spacing.page },
+  action: { flexGrow: 1, minWidth: 140 }
+})

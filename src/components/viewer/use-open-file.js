@@ -1,0 +1,23 @@
+// Returns openFile(file, { listing, position, term }), which opens a file wherever its type belongs.
+
+import { useCallback } from 'react'
+import { useNavigate } from 'react-router-native'
+
+import { ArchiveSheet } from '#src/components/archive/archive-sheet.js'
+import { useOverlays } from '#src/components/overlay/use-overlays.js'
+import { getViewerPath, PLAYER_PATH } from '#src/hooks/route-paths.js'
+
+export function useOpenFile () {
+  const navigate = useNavigate()
+  const { present } = useOverlays()
+
+  return useCallback((file, { listing, position, term } = {}) => {
+    if (file.format === 'zip') {
+      present(({ isOpen, close }) => <ArchiveSheet file={file} isOpen={isOpen} onClose={close} />)
+    } else if (file.typeGroup === 'audio') {
+      navigate(PLAYER_PATH)
+    } else {
+      navigate(getViewerPath(file.id, { listing, position, term }))
+    }
+  }, [navigate, present])
+}
