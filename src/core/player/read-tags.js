@@ -46,12 +46,13 @@ const toTrack = track => ({
 })
 
 // Rejects for a container that music-metadata does not support, such as FLV.
-export async function readTags (fileSystem, source) {
+export async function readTags (fileSystem, source, { skipsPicture = false } = {}) {
   const tokenizer = new ReadAheadTokenizer(new RangedReadTokenizer(fileSystem, source), { windowSize: WINDOW_SIZE_BYTES })
   const metadata = await parseFromTokenizer(tokenizer, {
     duration: source.sizeBytes <= MAX_DURATION_SCAN_BYTES,
     id3v23Separator: '',
     maxMemoryAllocation: MAX_READ_BYTES,
+    skipCovers: skipsPicture,
     skipPostHeaders: true
   })
   const { common, format } = metadata

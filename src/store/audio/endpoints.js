@@ -1,0 +1,18 @@
+// What the full player shows about its queue.
+
+import { getFile } from '#src/core/library/get-items.js'
+import { loadAudioTags } from '#src/core/player/audio-tags.js'
+import { getListingName } from '#src/core/player/get-listing-name.js'
+import { api } from '#src/store/api.js'
+
+async function getQueueEntry (library, { fileId }) {
+  const file = await getFile(library, { fileId })
+  return file && { file, tags: await loadAudioTags(library, { file }) }
+}
+
+export const { useGetListingNameQuery, useGetQueueEntryQuery } = api.injectEndpoints({
+  endpoints: build => ({
+    getListingName: build.query({ query: args => library => getListingName(library, args), providesTags: ['Items'] }),
+    getQueueEntry: build.query({ query: args => library => getQueueEntry(library, args), providesTags: ['Items'] })
+  })
+})
