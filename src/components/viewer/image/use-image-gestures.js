@@ -6,7 +6,8 @@ import {
 import { useSharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
-const TAP_LIMITS = { maxDistance: 16, maxDelay: 250 }
+const MAX_TAP_DISTANCE = 16
+const MAX_DOUBLE_TAP_DELAY_MS = 250
 
 export function useImageGestures ({ zoom, pager, doubleTapScale, onZoom, onTap }) {
   const { scale, zoomBy, animateZoomTo, panBy, fling } = zoom
@@ -46,7 +47,8 @@ export function useImageGestures ({ zoom, pager, doubleTapScale, onZoom, onTap }
   })
 
   const doubleTap = useTapGesture({
-    ...TAP_LIMITS,
+    maxDistance: MAX_TAP_DISTANCE,
+    maxDelay: MAX_DOUBLE_TAP_DELAY_MS,
     numberOfTaps: 2,
     onActivate: event => {
       animateZoomTo(scale.get() > 1 ? 1 : doubleTapScale, { x: event.x, y: event.y })
@@ -54,7 +56,7 @@ export function useImageGestures ({ zoom, pager, doubleTapScale, onZoom, onTap }
     }
   })
 
-  const tap = useTapGesture({ ...TAP_LIMITS, onActivate: () => scheduleOnRN(onTap) })
+  const tap = useTapGesture({ maxDistance: MAX_TAP_DISTANCE, onActivate: () => scheduleOnRN(onTap) })
 
   return useCompetingGestures(useSimultaneousGestures(pinch, pan), useExclusiveGestures(doubleTap, tap))
 }
