@@ -1,7 +1,7 @@
 // Stand-in for the share extension and the share activity: the same steps and SQL resources as ShareSession in ios/ and android/.
 
-import createPendingImports from '#src/core/database/sql/create-pending-imports.sql'
-import insertPendingImport from '#src/core/database/sql/insert-pending-import.sql'
+import createPendingImports from '../../src/core/database/sql/create-pending-imports.sql'
+import insertPendingImport from '../../src/core/database/sql/insert-pending-import.sql'
 import { INBOX_DIRECTORY_ID } from '#src/core/library/system-directories.js'
 
 export function createFakeShareTarget ({ fileSystem, database }) {
