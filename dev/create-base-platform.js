@@ -1,6 +1,7 @@
 // The stand-ins that need no DOM, shared by the preview and the Node tests.
 
 import { createMemoryArchiver } from './stand-ins/archiver.js'
+import { createBackButton } from './stand-ins/back-button.js'
 import { createMemoryDatabase } from './stand-ins/database.js'
 import {
   createCallCounter,
@@ -22,8 +23,9 @@ export function createBasePlatform ({ sqlite3, os = 'ios' }) {
   return {
     fileSystem,
     appState: createFakeAppState(),
-    archiver: createMemoryArchiver({ fileSystem, os }),
+    archiver: createMemoryArchiver({ fileSystem }),
     authenticator: createFakeAuthenticator(),
+    backButton: createBackButton(),
     database: createMemoryDatabase(sqlite3),
     deviceInfo: createFakeDeviceInfo({ fileSystem, os }),
     fileProvider: createCallCounter('signalChange'),

@@ -1,5 +1,5 @@
 // The preview's entry point: renders the app on stand-ins.
-// ?library=empty starts without the sample library, and ?os=android simulates Android.
+// ?library=empty starts without the sample library, ?os=android simulates Android, and ?route= sets the first route.
 
 import { createRoot } from 'react-dom/client'
 
@@ -10,6 +10,7 @@ import { createStore } from '#src/store/create-store.js'
 
 import { createControls } from './controls.js'
 import { createBrowserPlatform } from './create-browser-platform.js'
+import { renderFrame, shouldRenderFrame } from './frame/render-frame.js'
 import { createInspector } from './inspector.js'
 import { loadSampleLibrary } from './sample-library/load-sample-library.js'
 
@@ -28,7 +29,8 @@ async function startApp () {
 
   const { store, library } = createStore(platform)
   window.sheaf = { platform, controls, store, library, ...createInspector({ store, library }) }
-  createRoot(document.getElementById('root')).render(<App store={store} library={library} />)
+  createRoot(document.getElementById('root')).render(<App store={store} library={library} initialPath={parameters.get('route') ?? undefined} />)
 }
 
-startApp()
+if (shouldRenderFrame()) renderFrame()
+else startApp()

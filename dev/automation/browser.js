@@ -27,7 +27,7 @@ export function launchBrowser () {
  * Returns { page, problems }. `problems` collects console errors, uncaught errors and requests to other hosts.
  * `beforeLaunch` is [pageFunction, argument]: pageFunction(controls, argument) runs before the app opens its library.
  */
-export async function openPreview (browser, { url, library = 'empty', os = 'ios', beforeLaunch, ...contextOptions }) {
+export async function openPreview (browser, { url, library = 'empty', os = 'ios', route = '/inbox', beforeLaunch, ...contextOptions }) {
   const context = await browser.newContext({ viewport: PHONE_VIEWPORT, hasTouch: true, isMobile: true, ...contextOptions })
   context.setDefaultTimeout(ACTION_TIMEOUT_MS)
   const page = await context.newPage()
@@ -43,7 +43,7 @@ export async function openPreview (browser, { url, library = 'empty', os = 'ios'
     const [pageFunction, argument] = beforeLaunch
     await page.addInitScript(`window.beforeSheafLaunch = controls => (${pageFunction})(controls, ${JSON.stringify(argument)})`)
   }
-  await page.goto(`${url}/?${new URLSearchParams({ library, os, frame: 'off' })}`)
+  await page.goto(`${url}/?${new URLSearchParams({ library, os, route, frame: 'off' })}`)
   await page.waitForFunction('window.sheaf?.isOpen()').catch(error => {
     throw new Error(`the preview did not start: ${problems.join('\n')}`, { cause: error })
   })

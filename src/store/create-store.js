@@ -25,7 +25,7 @@ function forwardLibraryEvents (library, { dispatch }) {
     invalidateItems()
   })
   library.events.on('vaultLocked', () => {
-    dispatch(vaultLocked())
+    dispatch(vaultLocked(Date.now()))
     dispatch(dropVaultData())
   })
   library.events.on('filesMovedToVault', ({ fileIds }) => {

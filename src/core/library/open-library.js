@@ -15,18 +15,15 @@ async function createStoreDirectories ({ fileSystem, paths }) {
   }
 }
 
-/** Returns { openFileId }: the file that another app asked Sheaf to open, or null. */
 export async function openLibrary (library) {
   library.paths = createPaths(await library.fileSystem.getBaseDirectories())
   await createStoreDirectories(library)
   await openDatabase(library)
   try {
-    const { openFileId } = await recoverLibrary(library)
+    await recoverLibrary(library)
     await createSpaceReserve(library)
-    return { openFileId }
   } catch (error) {
     // The library must open on a full disk, or the user could not free space. Recovery runs again at the next launch.
     if (error.code !== 'DISK_FULL') throw error
-    return { openFileId: null }
   }
 }

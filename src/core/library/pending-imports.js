@@ -86,11 +86,14 @@ export async function completePendingImports (library, pendingImports) {
   return namedFiles.map(file => file.id)
 }
 
-/** Completes what share targets and interrupted imports have left. Returns { fileIds, openFileId }. */
-export function processPendingImports (library) {
+/**
+ * Completes what share targets and interrupted imports have left. Returns { fileIds, openFileId }, the latter
+ * for "Open in Sheaf". Launch recovery runs before there is a screen, so it leaves those rows for the next call.
+ */
+export function processPendingImports (library, { skipsOpenRequests = false } = {}) {
   return library.runExclusive(async () => {
     const rows = await library.database.query('SELECT * FROM pending_imports ORDER BY rowid')
-    const pendingImports = rows.map(toPendingImport)
+    const pendingImports = rows.map(toPendingImport).filter(({ shouldOpen }) => !(skipsOpenRequests && shouldOpen))
     const fileIds = []
     for (const batch of splitIntoBatches(pendingImports, IMPORT_BATCH_SIZE)) {
       fileIds.push(...await completePendingImports(library, batch))

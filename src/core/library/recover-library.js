@@ -37,7 +37,6 @@ async function recoverStoredFiles (library) {
   await database.executeBatch([{ sql: 'DELETE FROM pending_store_scan' }])
 }
 
-/** Returns the result of processPendingImports. */
 export async function recoverLibrary (library) {
   await library.runExclusive(() => completePendingRelocations(library))
   await completePendingDeletions(library)
@@ -45,5 +44,5 @@ export async function recoverLibrary (library) {
   await recoverScope(library, { isVault: false })
   await recoverScope(library, { isVault: true })
   await recoverStoredFiles(library)
-  return processPendingImports(library)
+  await processPendingImports(library, { skipsOpenRequests: true })
 }

@@ -5,6 +5,7 @@ import { AppError } from '#src/core/errors.js'
 
 // An operation runs in the Worker, where a timeout can stop it, unless it has `requiresDom: true`.
 const OPERATIONS = {
+  decodeEntryNames: { load: () => import('./decode-entry-names.js') },
   decodeText: { load: () => import('./decode-text.js') },
   openOfficeFile: { load: () => import('./open-office-file.js') },
   readWorkbook: { load: () => import('./read-workbook.js') },

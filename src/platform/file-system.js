@@ -1,0 +1,89 @@
+// Files through @dr.pogodin/react-native-fs, with the same behaviour on both systems.
+
+import * as fs from '@dr.pogodin/react-native-fs'
+import { fromByteArray, toByteArray } from 'base64-js'
+import { Platform } from 'react-native'
+
+import { AppError } from '#src/core/errors.js'
+
+const APP_GROUP_ID = 'group.app.sheaf.files'
+const VAULT_PATH_PATTERN = /\/store\/vault(\/|$)/
+
+// Below this, a failed write is put down to a full disk: some calls report ENOENT whatever the cause.
+const LOW_SPACE_BYTES = 1_000_000
+
+// A moved file keeps its protection class, so the class is set in both directions. Android ignores it.
+function getProtection (path) {
+  return { NSFileProtectionKey: VAULT_PATH_PATTERN.test(path) ? 'NSFileProtectionComplete' : 'NSFileProtectionCompleteUntilFirstUserAuthentication' }
+}
+
+async function runWrite (path, sizeBytes, write) {
+  try {
+    await write()
+  } catch (error) {
+    const isDiskFull = /ENOSPC|NSCocoaErrorDomain:640|NSPOSIXErrorDomain:28/.test(`${error.code} ${error.message}`) ||
+      (await fs.getFSInfo()).freeSpace < sizeBytes + LOW_SPACE_BYTES
+    throw isDiskFull ? new AppError('DISK_FULL', `no space left to write ${path}`, { cause: error }) : error
+  }
+}
+
+// Android would overwrite the destination, where iOS rejects.
+async function transferFile (transfer, sourcePath, destinationPath) {
+  if (await fs.exists(destinationPath)) throw new Error(`destinationPath ${destinationPath} already exists`)
+  await runWrite(destinationPath, 0, () => transfer(sourcePath, destinationPath, getProtection(destinationPath)))
+}
+
+function toStat (entry) {
+  return { sizeBytes: entry.isDirectory() ? 0 : Number(entry.size), modifiedAt: entry.mtime?.getTime() ?? 0, isDirectory: entry.isDirectory() }
+}
+
+async function statPath (path) {
+  try {
+    return toStat(await fs.stat(path))
+  } catch (error) {
+    throw await fs.exists(path) ? error : new AppError('NOT_FOUND', `path ${path} does not exist`, { cause: error })
+  }
+}
+
+// A length of 0 reads to the end on iOS, and a read at the end rejects on Android.
+async function readBase64 (path, { position, length }) {
+  const availableLength = Math.min(length, (await statPath(path)).sizeBytes - position)
+  return availableLength > 0 ? fs.read(path, availableLength, position, 'base64') : ''
+}
+
+export const fileSystem = {
+  async getBaseDirectories () {
+    const container = Platform.OS === 'ios' ? await fs.pathForGroup(APP_GROUP_ID) : fs.DocumentDirectoryPath
+    return { storeDirectory: `${container}/store`, cacheDirectory: `${fs.CachesDirectoryPath}/sheaf` }
+  },
+
+  exists: fs.exists,
+  stat: statPath,
+
+  // iOS may report a child under /private/var when its parent was given as /var.
+  async listDirectory (path) {
+    return (await fs.readDir(path)).map(entry => ({ name: entry.name, path: `${path}/${entry.name}`, ...toStat(entry) }))
+  },
+
+  makeDirectory (path, { isExcludedFromBackup } = {}) {
+    const options = { ...getProtection(path), ...isExcludedFromBackup && { NSURLIsExcludedFromBackupKey: true } }
+    return runWrite(path, 0, () => fs.mkdir(path, options))
+  },
+
+  readBase64,
+  readBytes: async (path, range) => toByteArray(await readBase64(path, range)),
+
+  writeBytes (path, bytes) {
+    return runWrite(path, bytes.length, () => fs.writeFile(path, fromByteArray(bytes), { encoding: 'base64', ...getProtection(path) }))
+  },
+
+  /** On Android, `sourcePath` may be a content:// URI. */
+  copyFile: (sourcePath, destinationPath) => transferFile(fs.copyFile, sourcePath, destinationPath),
+  moveFile: (sourcePath, destinationPath) => transferFile(fs.moveFile, sourcePath, destinationPath),
+
+  async remove (path) {
+    if (await fs.exists(path)) await fs.unlink(path)
+  },
+
+  hashFile: path => fs.hash(path, 'sha256')
+}
