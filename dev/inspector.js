@@ -1,7 +1,5 @@
 // Lets the Chromium tests, the screenshots and the sample checks arrange and read the library through the app's own code.
 
-import { toByteArray } from 'base64-js'
-
 import { createDirectory } from '#src/core/library/create-directory.js'
 import { getFiles } from '#src/core/library/get-items.js'
 import { importFiles } from '#src/core/library/import-files.js'
@@ -17,7 +15,7 @@ export function createInspector ({ store, library }) {
     createDirectory: ({ name, parentId = ROOT_DIRECTORY_ID }) => createDirectory(library, { name, parentId }),
 
     async importFiles ({ files, directoryId = INBOX_DIRECTORY_ID }) {
-      const sources = files.map(({ name, base64 }) => ({ name, writeTo: path => library.fileSystem.writeBytes(path, toByteArray(base64)) }))
+      const sources = files.map(({ name, base64 }) => ({ name, writeTo: path => library.fileSystem.writeBase64(path, base64) }))
       const { fileIds } = await importFiles(library, { sources, targetDirectoryId: directoryId, importedFrom: 'picker' })
       return getFiles({ ...library, isVaultUnlocked: true }, { fileIds })
     },

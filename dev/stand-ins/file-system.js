@@ -2,7 +2,7 @@
 
 import { sha256 } from '@noble/hashes/sha2.js'
 import { bytesToHex } from '@noble/hashes/utils.js'
-import { fromByteArray } from 'base64-js'
+import { fromByteArray, toByteArray } from 'base64-js'
 
 import { AppError } from '#src/core/errors.js'
 import { getParentPath } from '#src/core/library/paths.js'
@@ -85,6 +85,7 @@ export function createMemoryFileSystem () {
     readBytes: async (path, range) => readRange(path, range),
     readBase64: async (path, range) => fromByteArray(readRange(path, range)),
     writeBytes: async (path, bytes) => setBytes(path, bytes),
+    writeBase64: async (path, base64) => setBytes(path, toByteArray(base64)),
     copyFile: async (sourcePath, destinationPath) => addFile(destinationPath, getBytes(sourcePath)),
     async moveFile (sourcePath, destinationPath) {
       addNode(destinationPath, { ...getNode(sourcePath), bytes: getBytes(sourcePath) })

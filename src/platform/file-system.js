@@ -51,6 +51,10 @@ async function readBase64 (path, { position, length }) {
   return availableLength > 0 ? fs.read(path, availableLength, position, 'base64') : ''
 }
 
+function writeBase64 (path, base64) {
+  return runWrite(path, base64.length * 3 / 4, () => fs.writeFile(path, base64, { encoding: 'base64', ...getProtection(path) }))
+}
+
 export const fileSystem = {
   async getBaseDirectories () {
     const container = Platform.OS === 'ios' ? await fs.pathForGroup(APP_GROUP_ID) : fs.DocumentDirectoryPath
@@ -73,9 +77,8 @@ export const fileSystem = {
   readBase64,
   readBytes: async (path, range) => toByteArray(await readBase64(path, range)),
 
-  writeBytes (path, bytes) {
-    return runWrite(path, bytes.length, () => fs.writeFile(path, fromByteArray(bytes), { encoding: 'base64', ...getProtection(path) }))
-  },
+  writeBase64,
+  writeBytes: (path, bytes) => writeBase64(path, fromByteArray(bytes)),
 
   /** On Android, `sourcePath` may be a content:// URI. */
   copyFile: (sourcePath, destinationPath) => transferFile(fs.copyFile, sourcePath, destinationPath),

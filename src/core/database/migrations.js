@@ -8,10 +8,11 @@ import { collectionStatements } from './schema/collections.js'
 import { libraryStatements } from './schema/library.js'
 import { providerStatements } from './schema/provider.js'
 import { searchStatements } from './schema/search.js'
+import { storageStatements } from './schema/storage.js'
 import { videoStatements } from './schema/video.js'
 
 const MIGRATIONS = [
-  [...libraryStatements, ...collectionStatements, ...audioStatements, ...videoStatements, ...searchStatements, ...providerStatements]
+  [libraryStatements, collectionStatements, audioStatements, videoStatements, searchStatements, storageStatements, providerStatements].flat()
 ]
 
 export async function getSchemaVersion (database) {

@@ -14,6 +14,7 @@ export async function completePendingDeletions (library) {
       await fileSystem.remove(paths.resolvePath(row.relative_path))
       await removeDerivedFiles(library, { id: row.file_id, isVault: isVaultPath(row.relative_path) })
     }
+    await library.platform.imageCache.clear()
     await database.executeBatch([{
       sql: 'DELETE FROM pending_deletions WHERE file_id IN (SELECT value FROM json_each(?))',
       params: [JSON.stringify(rows.map(row => row.file_id))]

@@ -1,14 +1,15 @@
 // Deleting a file starts with a database write, which a completely full disk would refuse.
 // A reserve file holds the space for that write.
 
-const RESERVE_SIZE_BYTES = 2_000_000
+const RESERVE_SIZE_BYTES = 3_000_000
 const RESERVE_RELATIVE_PATH = 'space-reserve'
 
 export async function createSpaceReserve ({ fileSystem, paths }) {
   const path = paths.resolvePath(RESERVE_RELATIVE_PATH)
   if (await fileSystem.exists(path)) return
   try {
-    await fileSystem.writeBytes(path, new Uint8Array(RESERVE_SIZE_BYTES))
+    // Zero bytes, written as base64 because encoding them would block the JavaScript thread.
+    await fileSystem.writeBase64(path, 'AAAA'.repeat(RESERVE_SIZE_BYTES / 3))
   } catch (error) {
     if (error.code !== 'DISK_FULL') throw error
     await fileSystem.remove(path)
