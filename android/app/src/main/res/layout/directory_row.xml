@@ -1,0 +1,13 @@
+<CheckedTextView xmlns:android="http://schemas.android.com/apk/res/android"
+    android:layout_width="match_parent"
+    android:layout_height="wrap_content"
+    android:background="@drawable/directory_background"
+    android:checkMark="@drawable/ic_check"
+    android:drawablePadding="12dp"
+    android:drawableStart="@drawable/ic_directory"
+    android:ellipsize="middle"
+    android:gravity="center_vertical"
+    android:minHeight="52dp"
+    android:singleLine="true"
+    android:textColor="@color/directory_text"
+    android:textSize="15sp" />

@@ -1,0 +1,3 @@
+<resources>
+    <dimen name="directory_indent">16dp</dimen>
+</resources>

@@ -1,0 +1,13 @@
+<!-- Android 12 and later: nothing goes to the cloud, and the library moves in a direct transfer to a new phone. -->
+<data-extraction-rules>
+    <cloud-backup>
+        <exclude domain="root" path="." />
+        <exclude domain="file" path="." />
+        <exclude domain="database" path="." />
+        <exclude domain="sharedpref" path="." />
+        <exclude domain="external" path="." />
+    </cloud-backup>
+    <device-transfer>
+        <include domain="file" path="store" />
+    </device-transfer>
+</data-extraction-rules>
