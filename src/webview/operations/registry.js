@@ -6,6 +6,7 @@ import { AppError } from '#src/core/errors.js'
 // An operation runs in the Worker, where a timeout can stop it, unless it has `requiresDom: true`.
 const OPERATIONS = {
   decodeEntryNames: { load: () => import('./decode-entry-names.js') },
+  buildIndexChunks: { load: () => import('./build-index-chunks.js') },
   decodeText: { load: () => import('./decode-text.js') },
   openOfficeFile: { load: () => import('./open-office-file.js') },
   readWorkbook: { load: () => import('./read-workbook.js') },

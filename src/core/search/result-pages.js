@@ -1,0 +1,53 @@
+// Paging for search results. A search selects row ids only; whole rows are read for one page.
+
+import { toFile } from '#src/core/library/records.js'
+
+export const PAGE_SIZE = 20
+// Counting every match of a common word would cost more than the search.
+const MAX_COUNTED_MATCHES = 100
+
+export const getRowIdLimit = offset => Math.max(MAX_COUNTED_MATCHES, offset + PAGE_SIZE) + 1
+
+// "Work / Finance": the directory's ancestors below the root.
+const DIRECTORY_PATH = `(
+  WITH RECURSIVE ancestors (parent_id, path) AS (
+    SELECT parent_id, name FROM directories WHERE id = files.directory_id
+    UNION ALL
+    SELECT parent.parent_id, parent.name || ' / ' || path FROM ancestors JOIN directories AS parent ON parent.id = ancestors.parent_id
+    WHERE parent.parent_id IS NOT NULL
+  )
+  SELECT path FROM ancestors ORDER BY length(path) DESC LIMIT 1
+)`
+
+// `rows` is a query that selects row_id.
+export async function queryRowIds ({ database }, rows, params) {
+  const [{ row_ids: rowIds }] = await database.query(`SELECT json_group_array(row_id) AS row_ids FROM (${rows})`, params)
+  return JSON.parse(rowIds)
+}
+
+async function readResults ({ database }, column, values) {
+  if (values.length === 0) return []
+  const rows = await database.query(
+    `SELECT files.*, ${DIRECTORY_PATH} AS directory_path
+     FROM json_each(?) AS ids CROSS JOIN non_vault_files AS files ON files.${column} = ids.value ORDER BY ids.key`,
+    [JSON.stringify(values)]
+  )
+  return rows.map(row => ({ rowId: row.row_id, file: toFile(row), directoryPath: row.directory_path }))
+}
+
+export const readResultsByFileId = (library, fileIds) => readResults(library, 'id', fileIds)
+
+/**
+ * rowIds holds at most getRowIdLimit(offset) ids. Returns { results: [{ rowId, file, directoryPath }], nextOffset,
+ * matchCount, isCountExact }; when the count is not exact, there are more than matchCount matches.
+ */
+export async function readResultPage (library, { rowIds, offset }) {
+  const endOffset = offset + PAGE_SIZE
+  const isCountExact = rowIds.length < getRowIdLimit(offset)
+  return {
+    results: await readResults(library, 'row_id', rowIds.slice(offset, endOffset)),
+    nextOffset: rowIds.length > endOffset ? endOffset : null,
+    matchCount: isCountExact ? rowIds.length : rowIds.length - 1,
+    isCountExact
+  }
+}

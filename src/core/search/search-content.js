@@ -1,0 +1,47 @@
+// Finds files by their text, newest first, each with a snippet and the position of its hit.
+
+import { IS_SUBTITLE_SQL } from '#src/core/subtitles/find-related-files.js'
+import { findVideoForSubtitle } from '#src/core/subtitles/find-video-for-subtitle.js'
+
+import { buildSnippet } from './build-snippet.js'
+import { findHitChunks } from './find-hit-chunks.js'
+import { buildMatchExpression, parseQuery } from './parse-query.js'
+import { getRowIdLimit, queryRowIds, readResultPage, readResultsByFileId } from './result-pages.js'
+import { buildFilterCondition } from './search-filters.js'
+
+async function findRowIds (library, { terms, filters, limit }) {
+  // A video's text is in its subtitle files.
+  const filter = await buildFilterCondition(library, filters, filters.typeGroup === 'video' ? IS_SUBTITLE_SQL : undefined)
+  return queryRowIds(
+    library,
+    `SELECT row_id FROM search_text_index CROSS JOIN non_vault_files AS files ON row_id = search_text_index.rowid
+     WHERE search_text_index MATCH ? AND ${filter.sql} ORDER BY search_text_index.rowid DESC LIMIT ?`,
+    [buildMatchExpression(terms), ...filter.params, limit]
+  )
+}
+
+// A hit in a subtitle file becomes a hit in its video. Without a video, the file opens as text, where a time means nothing.
+async function resolveDialogue (library, result, { typeGroup }) {
+  const video = typeGroup === 'text' ? null : await findVideoForSubtitle(library, { subtitleFile: result.file })
+  const [videoResult] = await readResultsByFileId(library, video ? [video.id] : [])
+  if (!videoResult) return typeGroup === 'video' ? null : { ...result, position: {} }
+  const position = { timeMs: result.position.timeMs, subtitleFileId: result.file.id }
+  return { ...result, file: videoResult.file, directoryPath: videoResult.directoryPath, position }
+}
+
+/** Returns a result page. Each result also has snippet: { text, ranges }, and the position and term that the viewer takes. */
+export async function searchContent (library, { query, filters = {}, offset = 0 }) {
+  const terms = parseQuery(query)
+  const rowIds = terms.length === 0 ? [] : await findRowIds(library, { terms, filters, limit: getRowIdLimit(offset) })
+  const page = await readResultPage(library, { rowIds, offset })
+  const chunks = await findHitChunks(library, { rowIds: page.results.map(({ rowId }) => rowId), terms })
+
+  const results = []
+  // A file that was deleted or moved to the vault between the queries has no chunk.
+  for (const fileResult of page.results.filter(({ rowId }) => chunks.has(rowId))) {
+    const textResult = { ...fileResult, term: query, ...buildSnippet(chunks.get(fileResult.rowId), terms) }
+    const result = textResult.position.timeMs === undefined ? textResult : await resolveDialogue(library, textResult, filters)
+    if (result) results.push(result)
+  }
+  return { ...page, results, matchCount: page.matchCount - (page.results.length - results.length) }
+}
