@@ -2,8 +2,8 @@
 
 import { useCallback, useState } from 'react'
 
+import { PlayerScope } from '#src/components/common/player-scope.js'
 import { VideoViewer } from '#src/components/video/video-viewer.js'
-import { PlayerScope } from '#src/styles/theme.js'
 
 import { ArchiveViewer, AudioRedirect } from './delegating-viewers.js'
 import { DocumentViewer } from './document/document-viewer.js'
