@@ -2,8 +2,7 @@
 
 import Share from 'react-native-share'
 
-// Both systems parse the string as a URL, so an unescaped "#", "?" or "%" in a name would truncate the path.
-const toFileUrl = path => `file://${path.split('/').map(encodeURIComponent).join('/')}`
+import { toFileUrl } from './file-url.js'
 
 // The library rejects on dismissal unless failOnCancel is false.
 async function openShareSheet (options) {

@@ -1,0 +1,61 @@
+// The properties of a file or a directory. Tapping Where closes the sheet with that directory's id.
+
+import { skipToken } from '@reduxjs/toolkit/query'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import { View } from 'react-native'
+
+import { Icon } from '#src/components/common/icon.js'
+import { Sheet } from '#src/components/common/sheet.js'
+import { Text } from '#src/components/common/text.js'
+import { Touchable } from '#src/components/common/touchable.js'
+import { useGetAncestorsQuery, useGetFileQuery, useGetSelectionTotalsQuery } from '#src/store/library/endpoints.js'
+import { createStyles } from '#src/styles/create-styles.js'
+import { sizes, spacing } from '#src/styles/spacing.js'
+
+import { getDirectoryProperties, getFileProperties } from './item-properties.js'
+import { ItemThumbnail } from './item-thumbnail.js'
+
+export function InfoSheet ({ item, isOpen, onClose }) {
+  const styles = useStyles()
+  const isFile = item.kind === 'file'
+  const parentId = item.directoryId ?? item.parentId
+  // Thumbnail generation stores dimensions and duration without invalidating the cache.
+  const { data: file } = useGetFileQuery(isFile ? { fileId: item.id } : skipToken, { refetchOnMountOrArgChange: true })
+  const { data: totals } = useGetSelectionTotalsQuery(isFile ? skipToken : { selection: { fileIds: [], directoryIds: [item.id] } })
+  const { data: ancestors = [] } = useGetAncestorsQuery(parentId ? { directoryId: parentId } : skipToken)
+  const properties = isFile ? getFileProperties(file ?? item) : getDirectoryProperties(item, totals)
+  const location = ancestors.map(({ name }) => name).join(' / ')
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={item.name} subtitle='Info' leading={<ItemThumbnail item={item} />}>
+      {properties.map(([label, value]) => (
+        <View key={label} accessible style={styles.row}>
+          <Text variant='secondary' style={styles.label}>{label}</Text>
+          <Text variant='secondary' color='text' selectable style={styles.value}>{value}</Text>
+        </View>
+      ))}
+      {Boolean(parentId) && (
+        <Touchable label={`Show in folder, ${location}`} feedback='highlight' onPress={() => onClose(parentId)} style={styles.row}>
+          <Text variant='secondary' style={styles.label}>Where</Text>
+          <Text variant='secondary' color='accent' style={styles.value}>{location}</Text>
+          <Icon icon={ChevronRight} size={16} color='accent' />
+        </Touchable>
+      )}
+    </Sheet>
+  )
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.page,
+    paddingVertical: spacing.sm,
+    borderTopWidth: sizes.line,
+    borderColor: colors.divider
+  },
+  label: { minWidth: 84 },
+  value: { flex: 1 }
+}))

@@ -1,0 +1,47 @@
+// The header during multi-select: Cancel, the count and size, and All or None.
+
+import { skipToken } from '@reduxjs/toolkit/query'
+import { StyleSheet, View } from 'react-native'
+
+import { Button } from '#src/components/common/button.js'
+import { Text } from '#src/components/common/text.js'
+import { toSelection } from '#src/components/file/actions/action-target.js'
+import { joinDetails } from '#src/components/file/item-details.js'
+import { formatNumber, formatSize } from '#src/core/formats/format-values.js'
+import { useGetSelectionTotalsQuery } from '#src/store/library/endpoints.js'
+import { spacing } from '#src/styles/spacing.js'
+
+// A file's size is in its record, so only the directories need a query.
+function useTotalSize (items) {
+  const { directoryIds } = toSelection(items)
+  const hasDirectories = directoryIds.length > 0
+  const { data: totals } = useGetSelectionTotalsQuery(hasDirectories ? { selection: { fileIds: [], directoryIds } } : skipToken)
+  const directoryBytes = hasDirectories ? totals?.sizeBytes ?? 0 : 0
+  return items.reduce((sum, item) => item.kind === 'file' ? sum + item.sizeBytes : sum, directoryBytes)
+}
+
+export function SelectionHeader ({ selection, minHeight }) {
+  const { selectedItems, isAllSelected, selectAll, selectNone, endSelection } = selection
+  const sizeBytes = useTotalSize(selectedItems)
+  return (
+    <View style={[styles.header, { minHeight }]}>
+      <Button variant='text' color='textSecondary' label='Cancel' onPress={endSelection} />
+      <Text isBold accessibilityRole='header' aria-live='polite' style={styles.title}>
+        {joinDetails(`${formatNumber(selectedItems.length)} selected`, selectedItems.length > 0 && formatSize(sizeBytes))}
+      </Text>
+      <Button
+        variant='text'
+        label={isAllSelected ? 'None' : 'All'}
+        accessibilityLabel={isAllSelected ? 'Select none' : 'Select all'}
+        onPress={isAllSelected ? selectNone : selectAll}
+        style={styles.toggle}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.sm },
+  title: { flex: 1, textAlign: 'center' },
+  toggle: { minWidth: 56, justifyContent: 'flex-end' }
+})
