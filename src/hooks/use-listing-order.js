@@ -2,14 +2,24 @@
 
 import { useSearchParams } from 'react-router-native'
 
+import { useNavigation } from './use-navigation.js'
+import { usePage } from './use-page.js'
 import { useSettings } from './use-settings.js'
 
 export function useListingOrder () {
   const [settings] = useSettings()
   const [searchParams, setSearchParams] = useSearchParams()
+  const { scrollPositions } = useNavigation()
+  const { entryId } = usePage()
   const order = {
     sortKey: searchParams.get('sortKey') ?? settings.sortKey,
     sortDirection: searchParams.get('sortDirection') ?? settings.sortDirection
   }
-  return [order, changes => setSearchParams({ ...order, ...changes }, { replace: true })]
+
+  function updateOrder (changes) {
+    setSearchParams({ ...order, ...changes }, { replace: true })
+    scrollPositions.resetOffset(entryId)
+  }
+
+  return [order, updateOrder]
 }

@@ -5,13 +5,13 @@ import { ScrollView, StyleSheet } from 'react-native'
 
 import { Text } from '#src/components/common/text.js'
 import { Touchable } from '#src/components/common/touchable.js'
-import { ROOT_DIRECTORY_ID, VAULT_DIRECTORY_ID } from '#src/core/library/system-directories.js'
-import { BROWSE_PATH, getDirectoryPath, VAULT_PATH } from '#src/hooks/route-paths.js'
+import { ROOT_DIRECTORY_ID } from '#src/core/library/system-directories.js'
+import { BROWSE_PATH, getDirectoryPath } from '#src/hooks/route-paths.js'
 import { sizes, spacing } from '#src/styles/spacing.js'
 
-const ROOT_PATHS = { [ROOT_DIRECTORY_ID]: BROWSE_PATH, [VAULT_DIRECTORY_ID]: VAULT_PATH }
+const MAX_SEGMENT_WIDTH = 180
 
-export const getAncestorPath = directoryId => ROOT_PATHS[directoryId] ?? getDirectoryPath(directoryId)
+export const getAncestorPath = directoryId => directoryId === ROOT_DIRECTORY_ID ? BROWSE_PATH : getDirectoryPath(directoryId)
 
 // segments are { id, name }, root first.
 export function Breadcrumbs ({ segments, onSelect }) {
@@ -38,8 +38,6 @@ export function Breadcrumbs ({ segments, onSelect }) {
     </ScrollView>
   )
 }
-
-const MAX_SEGMENT_WIDTH = 180
 
 const styles = StyleSheet.create({
   scrollView: { flex: 1, marginLeft: spacing.page },

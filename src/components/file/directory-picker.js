@@ -22,6 +22,9 @@ import { ListingState } from './listing-state.js'
 import { Toolbar } from './toolbar.js'
 import { usePromptNewDirectory } from './use-prompt-new-directory.js'
 
+// The sheet shrinks to fit a shorter window.
+const SHEET_HEIGHT = 580
+
 // The Browse root holds directories only, so a caller that places files passes allowsRoot: false.
 export function DirectoryPicker ({
   isOpen, onClose, title, subtitle, confirmLabel, isVault = false, allowsRoot = true, disabledDirectoryIds = []
@@ -68,14 +71,11 @@ function Subdirectories ({ directoryId, disabledDirectoryIds, onSelect }) {
           <DirectoryRow directory={item} hasChevron isDisabled={disabledDirectoryIds.includes(item.id)} onPress={() => onSelect(item.id)} />
         )}
         ItemSeparatorComponent={Divider}
-        onEndReached={query.loadNextPage}
+        onEndReached={() => query.loadNextPage()}
       />
     </ListingState>
   )
 }
-
-// The sheet shrinks to fit a shorter window.
-const SHEET_HEIGHT = 580
 
 const useStyles = createStyles(({ colors }) => ({
   emptyMessage: { padding: spacing.xl, textAlign: 'center' },

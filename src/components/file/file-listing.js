@@ -40,7 +40,6 @@ export function FileListing ({ listing, viewMode = 'list', header, toolbar, empt
       <ListingState query={query} skeleton={isGrid ? <SkeletonGrid /> : undefined} emptyState={emptyState}>
         <ItemList
           key={viewMode}
-          listing={listing}
           query={query}
           renderItem={renderItem}
           numColumns={isGrid ? columnCount : 1}

@@ -1,7 +1,6 @@
-// The virtualized list that every listing screen shares: paging, scroll restoration, and a reset on a new order.
+// The virtualized list of a page's listing, with paging and scroll restoration.
 
 import { FlashList } from '@shopify/flash-list'
-import { useEffect, useRef } from 'react'
 
 import { useScrollRestoration } from '#src/hooks/use-scroll-restoration.js'
 
@@ -11,28 +10,17 @@ const NO_ANCHORING = { disabled: true }
 const getItemKey = item => item.id
 const getItemKind = item => item.kind
 
-export function ItemList ({ listing, query, ...listProps }) {
-  const scrollProps = useScrollRestoration()
-  const listRef = scrollProps.ref
-  const orderKey = `${listing.sortKey} ${listing.sortDirection}`
-  const orderKeyRef = useRef(orderKey)
-
-  useEffect(() => {
-    if (orderKeyRef.current === orderKey) return
-    orderKeyRef.current = orderKey
-    listRef.current.scrollToOffset({ offset: 0, animated: false })
-  }, [orderKey, listRef])
-
+export function ItemList ({ query: { items, loadNextPage }, ...listProps }) {
   return (
     <FlashList
       testID='item-list'
-      data={query.items}
+      data={items}
       keyExtractor={getItemKey}
       getItemType={getItemKind}
       maintainVisibleContentPosition={NO_ANCHORING}
-      onEndReached={query.loadNextPage}
+      onEndReached={loadNextPage}
       onEndReachedThreshold={2}
-      {...scrollProps}
+      {...useScrollRestoration()}
       {...listProps}
     />
   )

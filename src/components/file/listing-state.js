@@ -8,7 +8,7 @@ import { SkeletonRows } from '#src/components/common/skeleton-rows.js'
 // query is the result of useListing.
 export function ListingState ({ query, skeleton = <SkeletonRows />, emptyState, children }) {
   function renderState () {
-    if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />
+    if (query.error) return <ErrorState error={query.error} onRetry={() => query.refetch()} />
     if (query.isLoading) return skeleton
     return query.items.length === 0 ? emptyState : children
   }

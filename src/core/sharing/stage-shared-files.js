@@ -46,7 +46,7 @@ export async function stageSharedFiles (library, { fileIds, signal, onProgress }
 
   await fileSystem.remove(shareDirectory)
   try {
-    await fileSystem.makeDirectory(outputDirectory, { isProtected: files.some(file => file.isVault) })
+    await fileSystem.makeDirectory(outputDirectory)
     await copyFiles(library, { files, paths, signal, onProgress })
   } catch (error) {
     await fileSystem.remove(outputDirectory)

@@ -1,6 +1,7 @@
 // The item actions of every list and of the viewer, in menu order. Each id names a handler in use-item-actions.js.
 
 import Copy from 'lucide-react-native/icons/copy'
+import FileArchive from 'lucide-react-native/icons/file-archive'
 import FolderInput from 'lucide-react-native/icons/folder-input'
 import Info from 'lucide-react-native/icons/info'
 import Layers from 'lucide-react-native/icons/layers'
@@ -18,6 +19,7 @@ export const ITEM_ACTIONS = [
   { id: 'rename', label: 'Rename', icon: Pencil, isAvailable: target => Boolean(target.item) && isEditable(target) },
   { id: 'move', label: 'Move', icon: FolderInput, isAvailable: isEditable },
   { id: 'copy', label: 'Copy', icon: Copy, isAvailable: isEditable },
+  { id: 'compress', label: 'Compress', icon: FileArchive, isAvailable: isEditable },
   { id: 'addToCollection', label: 'Add to collection', icon: Layers, isAvailable: target => !target.hasDirectories && !target.isVault },
   {
     id: 'moveToVault',

@@ -1,4 +1,4 @@
-// The handlers of the actions that change items where they are.
+// The handlers of the actions that need no target directory.
 
 import { useDispatch } from 'react-redux'
 
@@ -7,6 +7,7 @@ import { useOverlays } from '#src/components/overlay/use-overlays.js'
 import { formatCount, formatSize } from '#src/core/formats/format-values.js'
 import { getSelectionTotals } from '#src/core/library/totals.js'
 import { useLibrary } from '#src/hooks/use-library.js'
+import { compressSelection } from '#src/store/archive/operations.js'
 import { useRenameItemMutation } from '#src/store/library/endpoints.js'
 import { deleteSelection } from '#src/store/library/operations.js'
 
@@ -43,7 +44,13 @@ export function useEditHandlers () {
     await dispatch(deleteSelection({ selection }))
   }
 
+  function compressItems ({ selection, isVault, onCommit }) {
+    onCommit()
+    return reportOperation(dispatch(compressSelection({ selection })), { isVault, getSuccessMessage: archive => `Created ${archive.name}` })
+  }
+
   return {
+    compress: compressItems,
     rename: promptRename,
     delete: target => reportOperation(confirmDelete(target))
   }
