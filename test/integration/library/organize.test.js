@@ -1,0 +1,125 @@
+import { copyItems } from '#src/core/library/copy-items.js'
+import { MAX_DIRECTORY_DEPTH } from '#src/core/library/create-directory.js'
+import { deleteItems } from '#src/core/library/delete-items.js'
+import { getFile } from '#src/core/library/get-items.js'
+import { moveItems } from '#src/core/library/move-items.js'
+import { renameItem } from '#src/core/library/rename-item.js'
+import { INBOX_DIRECTORY_ID, ROOT_DIRECTORY_ID } from '#src/core/library/system-directories.js'
+import { getSelectionTotals } from '#src/core/library/totals.js'
+import { createTestDirectory, createTestLibrary, importTestFile, listDirectoryItems, listNames, readText } from '#test/support/create-test-library.js'
+
+let library, work, file
+beforeEach(async () => {
+  library = await createTestLibrary()
+  work = await createTestDirectory(library, 'Work')
+  file = await importTestFile(library, { name: 'plan.txt', content: 'plan', directoryId: work.id })
+})
+
+async function createDeepestDirectory () {
+  let directory = work
+  for (let depth = 2; depth <= MAX_DIRECTORY_DEPTH; depth++) directory = await createTestDirectory(library, 'level', directory.id)
+  return directory
+}
+
+describe('createDirectory', () => {
+  test('rejects a name with a slash', async () => {
+    await expect(createTestDirectory(library, 'a/b')).rejects.toMatchObject({ code: 'INVALID_NAME' })
+  })
+
+  test('appends " (2)" when a file has the name', async () => {
+    expect((await createTestDirectory(library, 'plan.txt', work.id)).name).toBe('plan.txt (2)')
+  })
+
+  test('refuses to exceed the depth limit', async () => {
+    await expect(createTestDirectory(library, 'level', (await createDeepestDirectory()).id)).rejects.toMatchObject({ code: 'TOO_DEEP' })
+  })
+})
+
+describe('renameItem', () => {
+  test('allows a change of case only', async () => {
+    expect(await renameItem(library, { kind: 'file', id: file.id, name: 'PLAN.txt' })).toBe('PLAN.txt')
+  })
+
+  test('detects the format of a new extension', async () => {
+    await renameItem(library, { kind: 'file', id: file.id, name: 'plan.md' })
+    expect(await getFile(library, { fileId: file.id })).toMatchObject({ format: 'markdown', relativePath: file.relativePath })
+  })
+
+  test('refuses Inbox', async () => {
+    await expect(renameItem(library, { kind: 'directory', id: INBOX_DIRECTORY_ID, name: 'Mail' })).rejects.toMatchObject({ code: 'SYSTEM_DIRECTORY' })
+  })
+})
+
+describe('moveItems', () => {
+  test('leaves a file as it is when the target is its own directory', async () => {
+    await moveItems(library, { selection: { fileIds: [file.id] }, targetDirectoryId: work.id })
+    expect(await getFile(library, { fileId: file.id })).toEqual(file)
+  })
+
+  test('refuses to move a directory into its descendant', async () => {
+    const child = await createTestDirectory(library, 'Child', work.id)
+    const { failures } = await moveItems(library, { selection: { directoryIds: [work.id] }, targetDirectoryId: child.id })
+    expect(failures).toMatchObject([{ name: 'Work', message: 'A folder can\'t be moved into itself.' }])
+  })
+
+  test('moves the rest of a batch when one item fails', async () => {
+    const other = await createTestDirectory(library, 'Other')
+    await moveItems(library, { selection: { directoryIds: [work.id, other.id, INBOX_DIRECTORY_ID] }, targetDirectoryId: work.id })
+    expect(await listNames(library, work.id)).toEqual(['Other', 'plan.txt'])
+  })
+
+  test('keeps a full directory when an empty one of the same name moves beside it', async () => {
+    const emptyDirectory = await createTestDirectory(library, 'Work', INBOX_DIRECTORY_ID)
+    await moveItems(library, { selection: { directoryIds: [emptyDirectory.id] }, targetDirectoryId: ROOT_DIRECTORY_ID })
+    expect(await listNames(library, ROOT_DIRECTORY_ID)).toEqual(['Inbox', 'Work', 'Work (2)'])
+    expect(await listNames(library, work.id)).toEqual(['plan.txt'])
+  })
+
+  test('refuses to exceed the depth limit', async () => {
+    const other = await createTestDirectory(library, 'Other')
+    const { failures } = await moveItems(library, { selection: { directoryIds: [other.id] }, targetDirectoryId: (await createDeepestDirectory()).id })
+    expect(failures).toMatchObject([{ message: 'Folders can be nested at most 100 levels deep.' }])
+  })
+})
+
+describe('copyItems', () => {
+  test('copies a directory into itself once', async () => {
+    await copyItems(library, { selection: { directoryIds: [work.id] }, targetDirectoryId: work.id })
+    const [copy] = await listDirectoryItems(library, work.id)
+    expect((await listDirectoryItems(library, copy.id)).map(item => readText(library, item))).toEqual(['plan'])
+  })
+
+  test('leaves nothing when it is cancelled', async () => {
+    const abortController = new AbortController()
+    await copyItems(library, {
+      selection: { directoryIds: [work.id] }, targetDirectoryId: INBOX_DIRECTORY_ID, signal: abortController.signal, onProgress: () => abortController.abort()
+    })
+    expect(await listNames(library, INBOX_DIRECTORY_ID)).toEqual([])
+  })
+})
+
+describe('deleteItems', () => {
+  test('removes the bytes of descendants', async () => {
+    await deleteItems(library, { selection: { directoryIds: [work.id] } })
+    expect(await library.fileSystem.exists(library.paths.getFilePath(file))).toBe(false)
+  })
+
+  test('refuses Inbox', async () => {
+    await expect(deleteItems(library, { selection: { directoryIds: [INBOX_DIRECTORY_ID] } })).rejects.toMatchObject({ code: 'SYSTEM_DIRECTORY' })
+  })
+
+  test('works on a full disk by giving up the space reserve', async () => {
+    const { database, fileSystem } = library.platform
+    const { executeBatch } = database
+    database.executeBatch = statements => fileSystem.getFreeBytes() > 0 ? executeBatch(statements) : Promise.reject(new Error('database or disk is full'))
+    fileSystem.setFreeBytes(0)
+    await deleteItems(library, { selection: { fileIds: [file.id] } })
+    expect(await listNames(library, work.id)).toEqual([])
+  })
+})
+
+test('getSelectionTotals counts a file once when its directory is selected too', async () => {
+  await createTestDirectory(library, 'Child', work.id)
+  expect(await getSelectionTotals(library, { selection: { fileIds: [file.id], directoryIds: [work.id] } }))
+    .toEqual({ fileCount: 1, directoryCount: 2, sizeBytes: 4 })
+})
