@@ -10,6 +10,6 @@ export function CollectionRow ({ collection, ...rowProps }) {
   return <Row icon={Layers} label={collection.name} value={formatNumber(collection.fileCount)} numberOfLines={2} {...rowProps} />
 }
 
-export function NewCollectionRow ({ onPress }) {
-  return <Row icon={Plus} label='New collection' color='accent' onPress={onPress} />
+export function NewCollectionRow (rowProps) {
+  return <Row icon={Plus} label='New collection' color='accent' {...rowProps} />
 }

@@ -37,23 +37,25 @@ export function useCollectionActions () {
     })
   }
 
-  async function confirmDelete ({ id, name }) {
+  async function confirmDelete ({ id, name }, onDelete) {
     const isConfirmed = await confirm({
       title: `Delete “${name}”?`,
       message: 'Only the collection is deleted. Its files stay in their folders.',
       confirmLabel: 'Delete',
       isDestructive: true
     })
-    if (isConfirmed) await reportOperation(deleteCollection({ collectionId: id }).unwrap())
+    if (!isConfirmed) return
+    onDelete?.()
+    await reportOperation(deleteCollection({ collectionId: id }).unwrap())
   }
 
-  function showCollectionMenu (collection) {
+  function showCollectionMenu (collection, { onDelete } = {}) {
     return showMenu({
       title: collection.name,
       subtitle: formatCount(collection.fileCount, 'file'),
       options: [
         { label: 'Rename', icon: Pencil, onSelect: () => promptRename(collection) },
-        { label: 'Delete collection', icon: Trash, isDestructive: true, onSelect: () => confirmDelete(collection) }
+        { label: 'Delete collection', icon: Trash, isDestructive: true, onSelect: () => confirmDelete(collection, onDelete) }
       ]
     })
   }
