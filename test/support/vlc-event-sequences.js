@@ -1,4 +1,4 @@
-// What the VLC wrapper's native views send for event sequences recorded from libVLC 3.0, as [propName, nativeEvent].
+// What the VLC wrapper's native views send for event sequences observed in desktop libVLC 3.0, as [propName, nativeEvent].
 
 export const DURATION_MS = 20_000
 
