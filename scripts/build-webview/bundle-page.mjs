@@ -8,7 +8,7 @@ import { LIBRARY_PLUGINS } from './library-plugins.mjs'
 
 export const PROJECT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url))
 
-const CHUNK_ENTRIES = { registry: 'src/webview/operations/registry.js' }
+const CHUNK_ENTRIES = { registry: 'src/webview/operations/registry.js', 'document-page': 'src/webview/viewer/document-page.js' }
 
 // iOS 16.0, and the WebView of an Android 11 phone that has had some updates.
 const TARGETS = ['safari16', 'chrome90']
@@ -21,6 +21,7 @@ async function bundle ({ input, define, output }) {
     input,
     cwd: PROJECT_DIRECTORY,
     platform: 'browser',
+    moduleTypes: { '.css': 'text', '.otf': 'binary' },
     plugins: LIBRARY_PLUGINS,
     transform: { target: TARGETS, define: { 'process.env.NODE_ENV': '"production"', 'import.meta': '{}', ...define } }
   })

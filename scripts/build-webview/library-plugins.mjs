@@ -23,7 +23,12 @@ const wordExtractorPlugin = {
       return specifier === 'stream' ? this.resolve('readable-stream', importer, { kind: 'require-call' }) : EMPTY_MODULE_ID
     }
   },
-  load: { filter: { id: /^\0empty$/ }, handler: () => 'module.exports = {}' }
+  load: { filter: { id: /^\0empty$/ }, handler: () => 'module.exports = {}' },
+  transform: {
+    // Most of its modules use Node's global Buffer.
+    filter: { id: /word-extractor[\\/]lib/, code: { exclude: "require('buffer')" } },
+    handler: code => `const { Buffer } = require('buffer');${code}`
+  }
 }
 
 const officeParserPlugin = {

@@ -20,7 +20,7 @@ const normalizeUrl = url => url.replace('file:///private/var/', 'file:///var/')
 // Without a handler, both systems load a new window's URL in this view.
 function ignoreOpenWindow () {}
 
-export function WebView ({ ref, onLoad, onMessage, onTerminate, style }) {
+export function WebView ({ ref, onLoad, onMessage, onTerminate }) {
   const nativeRef = useRef(null)
   const isMountedRef = useRef(false)
   const directoryUrl = getPageDirectoryUrl()
@@ -43,7 +43,6 @@ export function WebView ({ ref, onLoad, onMessage, onTerminate, style }) {
       ref={nativeRef}
       source={{ uri: pageUrl }}
       style={styles.webView}
-      containerStyle={style}
       originWhitelist={ORIGIN_WHITELIST}
       allowingReadAccessToURL={directoryUrl}
       allowFileAccess={false}

@@ -20,9 +20,23 @@ function executeScript (name) {
 const chunkLoader = createChunkLoader(executeScript)
 const runOperation = createOperationRunner({ chunkLoader, workerSource: WORKER_SOURCE })
 
+const DOCUMENT_METHODS = ['setAppearance', 'openDocument', 'find', 'stepMatch', 'setWrap', 'selectSheet']
+
+const createReader = file => createFileReader(channel, file)
+let documentPagePromise = null
+
+// A page that only converts files never loads the viewer.
+async function callDocumentPage (method, params) {
+  documentPagePromise ??= chunkLoader.importChunk('document-page.js')
+    .then(({ createDocumentPage }) => createDocumentPage({ notifyApp: channel.call, createReader, runOperation }))
+  return (await documentPagePromise)[method](params)
+}
+
 const channel = connectToApp({
+  ...Object.fromEntries(DOCUMENT_METHODS.map(method => [method, params => callDocumentPage(method, params)])),
+
   async runOperation ({ operationName, file, options, timeoutMs }) {
-    const bytes = file && await createFileReader(channel, file).readAll({ maxBytes: options.maxBytes })
+    const bytes = file && await createReader(file).readAll({ maxBytes: options.maxBytes })
     return runOperation(operationName, bytes, options, { timeoutMs })
   }
 })

@@ -11,7 +11,7 @@ function assertString (message) {
 }
 
 export function createWebView () {
-  return function WebView ({ ref, onLoad, onMessage, onTerminate, style }) {
+  return function WebView ({ ref, onLoad, onMessage, onTerminate }) {
     const iframeRef = useRef(null)
     const hasLoadedRef = useRef(false)
 
@@ -43,7 +43,7 @@ export function createWebView () {
     }
 
     return (
-      <View style={[{ flex: 1 }, style]}>
+      <View style={{ flex: 1 }}>
         <iframe ref={iframeRef} title='Offline page' src={PAGE_URL} style={IFRAME_STYLE} onLoad={handleLoad} />
       </View>
     )

@@ -17,10 +17,9 @@ export function createConversionWorker ({ fileSystem, WebView }) {
   function Host () {
     const page = useSyncExternalStore(queue.subscribe, queue.getPage)
     if (page === null) return null
-    const { key, session, onTerminate } = page
     return (
       <View style={styles.host} aria-hidden>
-        <OfflinePage key={key} WebView={WebView} session={session} onTerminate={onTerminate} />
+        <OfflinePage key={page.key} WebView={WebView} page={page} />
       </View>
     )
   }

@@ -4,13 +4,12 @@ import { useRef } from 'react'
 
 import { AppError } from '#src/core/errors.js'
 
-export function OfflinePage ({ WebView, session, onTerminate, style }) {
+export function OfflinePage ({ WebView, page: { session, onTerminate } }) {
   const webViewRef = useRef(null)
 
   return (
     <WebView
       ref={webViewRef}
-      style={style}
       onLoad={() => session.connect(message => webViewRef.current?.postMessage(message))}
       onMessage={message => session.receive(message)}
       onTerminate={reason => onTerminate(new AppError('RENDERER_TERMINATED', `OfflinePage: ${reason}`))}

@@ -2,7 +2,7 @@
 
 import { AppError } from '../errors.js'
 
-export const MEGABYTE = 1024 * 1024
+export const MEGABYTE = 1_000_000
 
 // The most that one bridge message carries.
 export const MAX_READ_BYTES = 256 * 1024
@@ -12,6 +12,12 @@ export const MAX_INPUT_BYTES = 100 * MEGABYTE
 
 // The sum of the entries of a DOCX, XLSX or PPTX package.
 export const MAX_UNPACKED_BYTES = 400 * MEGABYTE
+
+// A larger workbook is refused; larger CSV, TSV and Markdown files open as plain text.
+export const MAX_TABLE_BYTES = 25 * MEGABYTE
+export const MAX_MARKDOWN_BYTES = 2 * MEGABYTE
+export const MAX_HIGHLIGHT_BYTES = MEGABYTE
+export const MAX_COLUMN_COUNT = 1000
 
 export const DEFAULT_TIMEOUT_MS = 60_000
 

@@ -1,8 +1,6 @@
 // The app's end of the bridge to one loaded page. The page has no file access and never learns a path:
 // it reads byte ranges of the one file that is open in its session.
 
-import { fromByteArray } from 'base64-js'
-
 import { AppError } from '../errors.js'
 import { createChannel } from './channel.js'
 import { MAX_READ_BYTES } from './limits.js'
@@ -22,7 +20,7 @@ export function createPageSession ({ fileSystem, handlers }) {
     if (!isIntegerInRange(position, openedFile.sizeBytes) || !isIntegerInRange(length, MAX_READ_BYTES)) {
       throw new AppError('READ_DENIED', `readBase64: position ${position} or length ${length} is out of range`)
     }
-    return fileSystem.readBytes(openedFile.path, { position, length }).then(fromByteArray)
+    return fileSystem.readBase64(openedFile.path, { position, length })
   }
 
   const channel = createChannel({

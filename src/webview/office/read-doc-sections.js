@@ -3,9 +3,6 @@
 import { Buffer } from 'buffer'
 import WordExtractor from 'word-extractor'
 
-// word-extractor uses Node's global.
-globalThis.Buffer ??= Buffer
-
 // The filter would replace typographic quotes and dashes with ASCII.
 const TEXT_OPTIONS = { filterUnicode: false }
 
