@@ -1,3 +1,96 @@
-export function ArchiveSheet () {
-  return null
+// A zip file's entries, with Extract here and Extract to….
+
+import { FlashList } from '@shopify/flash-list'
+import { StyleSheet, View } from 'react-native'
+
+import { Banner } from '#src/components/common/banner.js'
+import { Button } from '#src/components/common/button.js'
+import { Divider } from '#src/components/common/divider.js'
+import { EmptyState } from '#src/components/common/empty-state.js'
+import { ErrorState } from '#src/components/common/error-state.js'
+import { JobProgress } from '#src/components/common/job-progress.js'
+import { Sheet } from '#src/components/common/sheet.js'
+import { SkeletonRows } from '#src/components/common/skeleton-rows.js'
+import { TypeTile } from '#src/components/file/type-tile.js'
+import { useItemActions } from '#src/components/file/use-item-actions.js'
+import { usePickDirectory } from '#src/components/file/use-pick-directory.js'
+import { describeSkippedEntries } from '#src/core/archive/describe-skipped-entries.js'
+import { formatCount, formatSize } from '#src/core/formats/format-values.js'
+import { useArchive } from '#src/hooks/use-archive.js'
+import { sizes, spacing } from '#src/styles/spacing.js'
+
+import { ArchiveEntryRow } from './archive-entry-row.js'
+import { useExtraction } from './use-extraction.js'
+
+// The sheet shrinks to fit a shorter window.
+const SHEET_HEIGHT = 540
+
+export function ArchiveSheet ({ file, isOpen, onClose }) {
+  const { archive, error } = useArchive(file)
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={file.name}
+      subtitle={archive ? `${formatCount(archive.fileCount, 'file')} · ${formatSize(archive.sizeBytes)} unpacked` : formatSize(file.sizeBytes)}
+      leading={<TypeTile file={file} size={sizes.thumbnail} />}
+      footer={archive?.entries.length > 0 && <ExtractionControls file={file} archive={archive} onComplete={onClose} />}
+      isScrollable={false}
+      height={SHEET_HEIGHT}
+    >
+      <ArchiveEntries file={file} archive={archive} error={error} />
+    </Sheet>
+  )
 }
+
+function ArchiveEntries ({ file, archive, error }) {
+  const { openInOtherApp } = useItemActions()
+  if (error) {
+    return <ErrorState title="Can't preview this file." error={error} action={{ label: 'Open in…', variant: 'secondary', onPress: () => openInOtherApp(file) }} />
+  }
+  if (!archive) return <SkeletonRows />
+  if (archive.entries.length === 0) return <EmptyState drawing='directory' title='Empty archive' message='There is nothing to extract.' />
+
+  const warnings = describeSkippedEntries(archive.entries).map(phrase => (
+    <Banner key={phrase} tone='warning' message={`${phrase} will be skipped`} style={styles.warning} />
+  ))
+  return (
+    <FlashList
+      data={archive.entries}
+      keyExtractor={entry => String(entry.index)}
+      renderItem={({ item }) => <ArchiveEntryRow entry={item} />}
+      ItemSeparatorComponent={Divider}
+      ListHeaderComponent={<View>{warnings}</View>}
+    />
+  )
+}
+
+function ExtractionControls ({ file, archive, onComplete }) {
+  const pickDirectory = usePickDirectory()
+  const { job, errorMessage, extractTo, cancel } = useExtraction({ file, archive, onComplete })
+  const isDisabled = archive.entries.every(entry => entry.skipReason)
+
+  async function extractToPickedDirectory () {
+    const directory = await pickDirectory({ title: 'Extract to…', subtitle: file.name, confirmLabel: 'Extract', isVault: file.isVault })
+    if (directory) await extractTo(directory.id)
+  }
+
+  if (job) return <View style={styles.footer}><JobProgress label={job.label} progress={job.progress} onCancel={cancel} /></View>
+  return (
+    <View style={styles.footer}>
+      {errorMessage && <Banner tone='error' message={errorMessage} />}
+      <View style={styles.buttons}>
+        <Button label='Extract to…' variant='secondary' isDisabled={isDisabled} onPress={extractToPickedDirectory} style={styles.button} />
+        <Button label='Extract here' isDisabled={isDisabled} onPress={() => extractTo(file.directoryId)} style={styles.button} />
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  warning: { marginHorizontal: spacing.page, marginVertical: spacing.xs },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 }
+})

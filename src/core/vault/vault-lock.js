@@ -9,6 +9,16 @@ export function createVaultLock (library, { getAutoLockSeconds }) {
   let pendingUnlock = null
   // A promise of the monotonic time at which the app went to the background, or null in the foreground.
   let backgroundedAt = null
+  let hasSessionToEnd = false
+
+  // Waits for the foreground. In the background the last vault screen may not be redrawn yet,
+  // and an app that received a shared vault file may still be reading its copy.
+  async function endSession () {
+    if (!hasSessionToEnd || appState.getState() !== 'active') return
+    hasSessionToEnd = false
+    await privacyCover.setEnabled(false)
+    await library.fileSystem.remove(library.paths.getShareDirectory())
+  }
 
   function lock () {
     clearTimeout(lockTimer)
@@ -16,8 +26,7 @@ export function createVaultLock (library, { getAutoLockSeconds }) {
     if (!library.isVaultUnlocked) return
     library.isVaultUnlocked = false
     library.events.emit('vaultLocked')
-    // In the background the last vault screen may not be redrawn yet, so the cover stays until the app returns.
-    if (appState.getState() === 'active') privacyCover.setEnabled(false)
+    endSession()
   }
 
   function restartIdleTimer () {
@@ -37,7 +46,7 @@ export function createVaultLock (library, { getAutoLockSeconds }) {
 
   // Timers do not run while the app is suspended, and the wall clock can be set back.
   async function handleForeground () {
-    if (!library.isVaultUnlocked) return privacyCover.setEnabled(false)
+    if (!library.isVaultUnlocked) return endSession()
     if (!backgroundedAt) return
     const [startMs, endMs] = await Promise.all([backgroundedAt, monotonicClock.getTimeMs()])
     if (endMs - startMs >= getAutoLockSeconds() * 1000) return lock()
@@ -52,6 +61,7 @@ export function createVaultLock (library, { getAutoLockSeconds }) {
     if (result === 'success') {
       await privacyCover.setEnabled(true)
       library.isVaultUnlocked = true
+      hasSessionToEnd = true
       restartIdleTimer()
       library.events.emit('vaultUnlocked')
     } else if (appState.getState() === 'background') {

@@ -1,6 +1,7 @@
-// Compression as a job.
+// Compression and extraction as jobs.
 
 import { compressItems } from '#src/core/archive/compress-items.js'
+import { extractArchive } from '#src/core/archive/extract-archive.js'
 import { runJob } from '#src/store/jobs.js'
 
 /** Resolves with the new zip file. Rejects with CANCELLED when the user cancels. */
@@ -9,5 +10,15 @@ export function compressSelection ({ selection }) {
     label: 'Compressing',
     isCancellable: true,
     run: ({ library, signal, onProgress }) => compressItems(library, { selection, signal, onProgress })
+  })
+}
+
+/** Takes the options of extractArchive. With `jobId`, the archive sheet can show this job's progress. */
+export function extractArchiveFile ({ jobId, ...options }) {
+  return runJob({
+    id: jobId,
+    label: 'Extracting',
+    isCancellable: true,
+    run: ({ library, signal, onProgress }) => extractArchive(library, { ...options, signal, onProgress })
   })
 }

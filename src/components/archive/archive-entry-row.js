@@ -1,0 +1,45 @@
+// One entry of an archive: its path with the name emphasized, and its size or "Skipped".
+
+import Ban from 'lucide-react-native/icons/ban'
+import Folder from 'lucide-react-native/icons/folder'
+import { StyleSheet, View } from 'react-native'
+
+import { Icon } from '#src/components/common/icon.js'
+import { Text } from '#src/components/common/text.js'
+import { getFileIcon } from '#src/components/file/type-icons.js'
+import { FILE_FORMATS, findFormatByExtension } from '#src/core/formats/file-formats.js'
+import { formatSize } from '#src/core/formats/format-values.js'
+import { getExtension } from '#src/core/library/names.js'
+import { spacing } from '#src/styles/spacing.js'
+import { useTheme } from '#src/styles/theme.js'
+
+const ENTRY_ROW_HEIGHT = 48
+
+function EntryIcon ({ entry }) {
+  const { colors } = useTheme()
+  if (entry.skipReason || entry.isDirectory) return <Icon icon={entry.skipReason ? Ban : Folder} size={18} color='textSecondary' />
+  const format = FILE_FORMATS[findFormatByExtension(getExtension(entry.path)) ?? 'unknown']
+  return <Icon icon={getFileIcon(format)} size={18} color={colors.typeGroups[format.typeGroup]} />
+}
+
+export function ArchiveEntryRow ({ entry }) {
+  const nameIndex = entry.path.lastIndexOf('/') + 1
+  const sizeLabel = entry.isDirectory ? '' : formatSize(entry.sizeBytes)
+
+  return (
+    <View accessible style={styles.row}>
+      <EntryIcon entry={entry} />
+      <Text color='textTertiary' numberOfLines={1} ellipsizeMode='head' style={[styles.path, entry.skipReason && styles.skippedPath]}>
+        {entry.path.slice(0, nameIndex)}
+        <Text color={entry.skipReason ? 'textTertiary' : 'text'}>{entry.path.slice(nameIndex)}</Text>
+      </Text>
+      <Text variant='meta'>{entry.skipReason ? 'Skipped' : sizeLabel}</Text>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: ENTRY_ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.page },
+  path: { flex: 1 },
+  skippedPath: { textDecorationLine: 'line-through' }
+})
