@@ -1,4 +1,5 @@
 // The displayable path of an image file, converted first where its format needs it. Returns { path, error }.
+// The caller remounts for another file or pageIndex.
 
 import { useEffect, useEffectEvent, useState } from 'react'
 
@@ -7,15 +8,13 @@ import { requestDisplayImage } from '#src/core/images/display-image.js'
 
 import { useLibrary } from './use-library.js'
 
-export function useDisplayImage (file) {
+export function useDisplayImage (file, pageIndex) {
   const library = useLibrary()
-  const filePath = library.paths.getFilePath(file)
   const isConverted = isConvertedFormat(file.format)
-  const [outcome, setOutcome] = useState(null)
+  const [outcome, setOutcome] = useState({})
 
-  const requestImage = useEffectEvent(() => requestDisplayImage(library, { file, listener: result => setOutcome({ ...result, filePath }) }))
-  useEffect(() => isConverted ? requestImage() : undefined, [isConverted, filePath])
+  const requestImage = useEffectEvent(() => requestDisplayImage(library, { file, pageIndex, listener: setOutcome }))
+  useEffect(() => isConverted ? requestImage() : undefined, [isConverted])
 
-  if (!isConverted) return { path: filePath }
-  return outcome?.filePath === filePath ? { path: outcome.value, error: outcome.error } : {}
+  return isConverted ? { path: outcome.value, error: outcome.error } : { path: library.paths.getFilePath(file) }
 }

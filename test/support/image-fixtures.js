@@ -52,11 +52,13 @@ export function createTiff (ifds, { isLittleEndian = true } = {}) {
 
 export const createJpegTags = jpeg => ({ 513: jpeg, 514: jpeg.length })
 
-// An uncompressed, 8-bit TIFF with one strip. pixels is an array of sample arrays.
-export function createPixelTiff ({ width, height, pixels, tags }) {
+// The IFD of an uncompressed, 8-bit image with one strip. pixels is an array of sample arrays.
+export function createPixelTags ({ width, height, pixels, tags }) {
   const strip = concatBytes(...pixels)
-  return createTiff([{ 256: width, 257: height, 258: 8, 259: 1, 262: 2, 273: strip, 277: pixels[0].length, 279: strip.length, ...tags }])
+  return { 256: width, 257: height, 258: 8, 259: 1, 262: 2, 273: strip, 277: pixels[0].length, 279: strip.length, ...tags }
 }
+
+export const createPixelTiff = image => createTiff([createPixelTags(image)])
 
 export function createRadianceFile ({ resolution, data }) {
   return concatBytes(encodeAscii(`#?RADIANCE\nFORMAT=32-bit_rle_rgbe\n\n${resolution}\n`), data)

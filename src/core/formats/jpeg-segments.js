@@ -1,4 +1,4 @@
-// The two JPEG header operations that RAW previews need: reading the frame size and setting the orientation.
+// The two JPEG header operations that RAW previews need: reading the frame size and writing the orientation.
 
 const START_OF_IMAGE = 0xd8
 const APP1 = 0xe1
@@ -10,49 +10,37 @@ const FRAME_HEADER_SIZE_BYTES = 9
 const getUint16 = (bytes, position) => bytes[position] << 8 | bytes[position + 1]
 const isApplicationMarker = marker => marker >= 0xe0 && marker <= 0xef
 
-// Resolves with { width, height }, or null when the range holds no displayable JPEG.
-export async function readJpegSize (source, { position, length }) {
-  const endPosition = position + length
+// Resolves with { width, height, bodyPosition }, or null when the range holds no displayable JPEG.
+// The body is what follows the start marker and the leading Exif and XMP segments.
+export async function readJpegHeader (source, { position, length }) {
   let segmentPosition = position
+  let bodyPosition = position + 2
+  let hasTables = false
   for (let segmentCount = 0; segmentCount < MAX_SEGMENT_COUNT; segmentCount++) {
-    if (segmentPosition + FRAME_HEADER_SIZE_BYTES > endPosition) return null
+    if (segmentPosition + FRAME_HEADER_SIZE_BYTES > position + length) return null
     const header = await source.readBytes(segmentPosition, FRAME_HEADER_SIZE_BYTES)
     const marker = header[1]
     if (header[0] !== 0xff || (marker === START_OF_IMAGE) !== (segmentCount === 0)) return null
     if (DISPLAYABLE_FRAME_MARKERS.includes(marker)) {
-      const size = { width: getUint16(header, 7), height: getUint16(header, 5) }
-      return size.width > 0 && size.height > 0 ? size : null
+      const [width, height] = [getUint16(header, 7), getUint16(header, 5)]
+      return width > 0 && height > 0 ? { width, height, bodyPosition } : null
     }
     segmentPosition += marker === START_OF_IMAGE ? 2 : 2 + getUint16(header, 2)
+    hasTables ||= segmentCount > 0 && !isApplicationMarker(marker)
+    if (marker === APP1 && !hasTables) bodyPosition = segmentPosition
   }
   return null
 }
 
-function createExifSegment (orientation) {
+// The start marker and an Exif segment that holds only the orientation.
+// Its 39 bytes are a multiple of 3, so its base64 needs no padding and can be joined to that of a body.
+export function createJpegPrefix (orientation) {
   return Uint8Array.of(
-    0xff, APP1, 0, 34, 0x45, 0x78, 0x69, 0x66, 0, 0, // marker, length, "Exif"
+    0xff, START_OF_IMAGE,
+    0xff, APP1, 0, 35, 0x45, 0x78, 0x69, 0x66, 0, 0, // marker, length, "Exif"
     0x4d, 0x4d, 0, 42, 0, 0, 0, 8, // big-endian TIFF header
     0, 1, 0x01, 0x12, 0, 3, 0, 0, 0, 1, 0, orientation, 0, 0, // one entry: Orientation, SHORT
-    0, 0, 0, 0 // no further IFD
+    0, 0, 0, 0, // no further IFD
+    0
   )
-}
-
-// Replaces the APP1 (Exif and XMP) segments with one that holds only the orientation. No pixel is re-encoded.
-export function setJpegOrientation (bytes, orientation) {
-  const parts = [bytes.subarray(0, 2), createExifSegment(orientation)]
-  let position = 2
-  while (bytes[position] === 0xff && isApplicationMarker(bytes[position + 1])) {
-    const endPosition = position + 2 + getUint16(bytes, position + 2)
-    if (bytes[position + 1] !== APP1) parts.push(bytes.subarray(position, endPosition))
-    position = endPosition
-  }
-  parts.push(bytes.subarray(position))
-
-  const output = new Uint8Array(parts.reduce((sizeBytes, part) => sizeBytes + part.length, 0))
-  let outputPosition = 0
-  for (const part of parts) {
-    output.set(part, outputPosition)
-    outputPosition += part.length
-  }
-  return output
 }

@@ -1,12 +1,14 @@
 // Finds and extracts the JPEG previews that DNG, CR2, NEF and ARW files embed.
 
+import { fromByteArray } from 'base64-js'
+
 import { getLongSide, getUprightSize, normalizeOrientation } from './image-size.js'
-import { readJpegSize, setJpegOrientation } from './jpeg-segments.js'
+import { createJpegPrefix, readJpegHeader } from './jpeg-segments.js'
 import { isRangeInSource, readIfdTree, TIFF_TAGS } from './tiff-ifds.js'
 
 export const RAW_FORMATS = ['dng', 'cr2', 'nef', 'arw']
-export const MAX_PREVIEW_SIZE_BYTES = 32 * 1024 * 1024
 
+const MAX_PREVIEW_SIZE_BYTES = 32 * 1024 * 1024
 const JPEG_COMPRESSIONS = [6, 7]
 // Colour filter array and linear raw.
 const SENSOR_INTERPRETATIONS = [32803, 34892]
@@ -36,8 +38,8 @@ export async function findRawPreview (source, { minSizePx = Infinity } = {}) {
   const previews = []
   for (const range of ifds.flatMap(getJpegRanges)) {
     if (!isRangeInSource(source, range.position, range.length) || range.length > MAX_PREVIEW_SIZE_BYTES) continue
-    const size = await readJpegSize(source, range)
-    if (size) previews.push({ ...range, ...size })
+    const header = await readJpegHeader(source, range)
+    if (header) previews.push({ ...range, ...header })
   }
   if (previews.length === 0) return null
 
@@ -48,7 +50,7 @@ export async function findRawPreview (source, { minSizePx = Infinity } = {}) {
   return { ...preview, orientation, imageSize: getUprightSize(largestSize, orientation) }
 }
 
-// Resolves with a JPEG that any decoder displays upright.
-export async function readRawPreview (source, preview) {
-  return setJpegOrientation(await source.readBytes(preview.position, preview.length), preview.orientation)
+// Resolves with the base64 of a JPEG that any decoder displays upright. The body, often megabytes, is never decoded in JavaScript.
+export async function readRawPreview (source, { position, length, bodyPosition, orientation }) {
+  return fromByteArray(createJpegPrefix(orientation)) + await source.readBase64(bodyPosition, position + length - bodyPosition)
 }

@@ -2,6 +2,7 @@
 // A source is { sizeBytes, readBytes(position, length) }, so a large file is never read whole.
 
 export const TIFF_TAGS = {
+  subfileType: 254,
   imageWidth: 256,
   imageHeight: 257,
   compression: 259,
@@ -20,6 +21,9 @@ const TIFF_VERSION = 42
 const ENTRY_SIZE_BYTES = 12
 const MAX_ENTRY_COUNT = 1024
 const MAX_IFD_COUNT = 32
+const MAX_PAGE_COUNT = 1000
+// The subfile type bits of a reduced-resolution copy and of a transparency mask.
+const AUXILIARY_IMAGE_BITS = 0b101
 // BYTE, SHORT, LONG, UNDEFINED and IFD. No tag that locates or describes pixels has another type.
 const VALUE_SIZES_BY_TYPE = { 1: 1, 3: 2, 4: 4, 7: 1, 13: 4 }
 
@@ -68,13 +72,29 @@ export async function readIfd (source, { offset, isLittleEndian, tags, maxValueC
 }
 
 // Resolves with { isLittleEndian, offset } of the first IFD, or null when the source is not a TIFF container.
-export async function readTiffHeader (source) {
+async function readTiffHeader (source) {
   const header = await readView(source, 0, 8)
   const byteOrderMark = header?.getUint16(0)
   if (byteOrderMark !== LITTLE_ENDIAN_MARK && byteOrderMark !== BIG_ENDIAN_MARK) return null
   const isLittleEndian = byteOrderMark === LITTLE_ENDIAN_MARK
   if (header.getUint16(2, isLittleEndian) !== TIFF_VERSION) return null
   return { isLittleEndian, offset: header.getUint32(4, isLittleEndian) }
+}
+
+// Resolves with the location ({ isLittleEndian, offset }) of each page's IFD, up to maxPageCount of them.
+export async function listTiffPages (source, maxPageCount = MAX_PAGE_COUNT) {
+  const header = await readTiffHeader(source)
+  if (!header) return []
+  const offsets = new Set([header.offset])
+  const pages = []
+  for (const offset of offsets) {
+    const ifd = await readIfd(source, { ...header, offset, tags: [TIFF_TAGS.subfileType], maxValueCount: 1 })
+    if (!ifd) break
+    const isAuxiliary = ifd.values.get(TIFF_TAGS.subfileType)?.[0] & AUXILIARY_IMAGE_BITS
+    if (pages.length === 0 || !isAuxiliary) pages.push({ ...header, offset })
+    if (ifd.nextOffset !== 0 && pages.length < maxPageCount && offsets.size < MAX_PAGE_COUNT) offsets.add(ifd.nextOffset)
+  }
+  return pages
 }
 
 // Resolves with the TIFF_TAGS values of the IFD chain and its SubIFDs, IFD0 first.

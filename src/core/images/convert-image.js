@@ -1,10 +1,10 @@
 // Converts the formats that a system decoder may not read (RAW, TIFF, HDR, SVG) to JPEG or PNG.
 
-import { toByteArray } from 'base64-js'
-
 import { getLongSide } from '#src/core/formats/image-size.js'
 import { findRawPreview, RAW_FORMATS, readRawPreview } from '#src/core/formats/raw-preview.js'
 import { assertInputSize, MAX_INPUT_BYTES, MEGABYTE } from '#src/core/offline-page/limits.js'
+
+import { createFileSource } from './file-source.js'
 
 const RASTERIZERS = {
   tiff: { operationName: 'rasterizeImage', maxBytes: MAX_INPUT_BYTES },
@@ -26,13 +26,12 @@ async function decodeWithSystem (library, { file, outputPath, maxSizePx }) {
 
 async function convertRaw (library, request) {
   const { file, outputPath, maxSizePx } = request
-  const path = library.paths.getFilePath(file)
-  const source = { sizeBytes: file.sizeBytes, readBytes: (position, length) => library.fileSystem.readBytes(path, { position, length }) }
+  const source = createFileSource(library, file)
   const preview = await findRawPreview(source, { minSizePx: maxSizePx })
   if (!preview) return decodeWithSystem(library, request)
 
   async function writePreview () {
-    await library.fileSystem.writeBytes(outputPath, await readRawPreview(source, preview))
+    await library.fileSystem.writeBase64(outputPath, await readRawPreview(source, preview))
     return preview.imageSize
   }
 
@@ -40,25 +39,29 @@ async function convertRaw (library, request) {
   return isAdequate ? writePreview() : decodeWithSystem(library, request).catch(writePreview)
 }
 
-async function runRasterizer (library, { file, maxSizePx }) {
+async function runRasterizer (library, { file, pageIndex, maxSizePx }) {
   const { operationName, maxBytes } = RASTERIZERS[file.format]
   assertInputSize(file.sizeBytes, maxBytes)
   const path = library.paths.getFilePath(file)
-  return library.platform.conversionWorker.run(operationName, { path, format: file.format, maxSizePx })
+  return library.platform.conversionWorker.run(operationName, { path, format: file.format, pageIndex, maxSizePx })
 }
 
-// The system decoder is the fallback: iOS reads more TIFF variants, and both systems read a mislabelled JPEG or PNG.
+// The system decoder is the fallback for a first page: iOS reads more TIFF variants, and both systems read a mislabelled JPEG or PNG.
 function rasterizeFile (library, request) {
   async function writeRaster ({ base64, width, height }) {
-    await library.fileSystem.writeBytes(request.outputPath, toByteArray(base64))
+    await library.fileSystem.writeBase64(request.outputPath, base64)
     return { width, height }
   }
 
-  const decodeOrRethrow = error => decodeWithSystem(library, request).catch(() => Promise.reject(error))
+  async function decodeOrRethrow (error) {
+    if (request.pageIndex > 0) throw error
+    return decodeWithSystem(library, request).catch(() => Promise.reject(error))
+  }
+
   return runRasterizer(library, request).then(writeRaster, decodeOrRethrow)
 }
 
-// request is { file, outputPath, maxSizePx }; a RAW preview is copied at its own size.
+// request is { file, pageIndex?, outputPath, maxSizePx }; a RAW preview is copied at its own size.
 // Resolves with the upright size of the source.
 export function convertImage (library, request) {
   return RAW_FORMATS.includes(request.file.format) ? convertRaw(library, request) : rasterizeFile(library, request)

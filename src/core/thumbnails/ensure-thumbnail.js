@@ -8,6 +8,16 @@ import { renderThumbnail } from './render-thumbnail.js'
 
 // These say nothing about the file's content, so a later request tries again.
 const TRANSIENT_ERROR_CODES = ['DISK_FULL', 'NOT_FOUND', 'VAULT_LOCKED', 'CANCELLED']
+// The native thumbnailer has no error code for a full disk.
+const MIN_FREE_BYTES = 5_000_000
+
+async function isTransientFailure (library, { file, error }) {
+  // A vault move removes the source from under a decoder, which then reports a decoding error.
+  const currentFile = await getFile(library, { fileId: file.id })
+  return TRANSIENT_ERROR_CODES.includes(error.code) ||
+    currentFile?.relativePath !== file.relativePath ||
+    await library.platform.deviceInfo.getFreeBytes() < MIN_FREE_BYTES
+}
 
 async function generateThumbnail (library, { file, outputPath }) {
   const changes = { thumbnailState: 'ready' }
@@ -15,9 +25,7 @@ async function generateThumbnail (library, { file, outputPath }) {
   try {
     await writeDerivedFile(library, { file, outputPath, write: path => renderThumbnail(library, { file, outputPath: path, onMetadata }) })
   } catch (error) {
-    // A vault move or a lock removes the source from under a decoder, which then reports a decoding error.
-    const currentFile = await getFile(library, { fileId: file.id })
-    if (TRANSIENT_ERROR_CODES.includes(error.code) || currentFile?.relativePath !== file.relativePath) throw error
+    if (await isTransientFailure(library, { file, error })) throw error
     changes.thumbnailState = 'failed'
   }
   await updateFileMetadata(library, { fileId: file.id, ...changes })

@@ -1,10 +1,10 @@
-// Decodes the first page of a TIFF file to RGBA.
+// Decodes one page of a TIFF file to RGBA.
 // utif2 trusts every offset and count, and answers an unknown encoding with blank pixels, so the IFD is read and checked here.
 
 import UTIF from 'utif2'
 
 import { normalizeOrientation } from '#src/core/formats/image-size.js'
-import { isRangeInSource, readIfd, readTiffHeader } from '#src/core/formats/tiff-ifds.js'
+import { isRangeInSource, listTiffPages, readIfd } from '#src/core/formats/tiff-ifds.js'
 
 import { assertPixelCount } from './pixel-limit.js'
 
@@ -19,10 +19,10 @@ const MAX_BITS_PER_PIXEL = 128
 const SUPPORTED_COMPRESSIONS = [1, 2, 3, 4, 5, 6, 7, 8, 32773, 32946]
 const PLANAR_CONFIGURATION_SEPARATE = 2
 
-async function readFirstPage (source) {
-  const header = await readTiffHeader(source)
-  const ifd = header && await readIfd(source, { ...header, tags: DECODER_TAGS, maxValueCount: MAX_VALUE_COUNT })
-  if (!ifd) throw new Error('decodeTiff: bytes hold no TIFF image file directory')
+async function readPage (source, pageIndex) {
+  const location = (await listTiffPages(source, pageIndex + 1))[pageIndex]
+  const ifd = location && await readIfd(source, { ...location, tags: DECODER_TAGS, maxValueCount: MAX_VALUE_COUNT })
+  if (!ifd) throw new Error(`decodeTiff: bytes hold no TIFF image file directory for pageIndex ${pageIndex}`)
   return Object.fromEntries([...ifd.values].map(([tag, values]) => [`t${tag}`, values]))
 }
 
@@ -47,9 +47,9 @@ function assertCompletePixelData (page, source) {
   }
 }
 
-export async function decodeTiff (bytes) {
+export async function decodeTiff (bytes, pageIndex = 0) {
   const source = { sizeBytes: bytes.length, readBytes: async (position, length) => bytes.subarray(position, position + length) }
-  const page = await readFirstPage(source)
+  const page = await readPage(source, pageIndex)
   const size = { width: page.t256?.[0], height: page.t257?.[0] }
   assertPixelCount(size)
   assertSupportedEncoding(page)

@@ -47,8 +47,8 @@ async function drawUpright ({ rgba, width, height, orientation }, maxSizePx) {
 }
 
 // width and height are the upright size of the source, whatever maxSizePx is.
-export async function rasterizeImage (bytes, { format, maxSizePx }) {
-  const image = format === 'hdr' ? decodeHdr(bytes) : await decodeTiff(bytes)
+export async function rasterizeImage (bytes, { format, pageIndex, maxSizePx }) {
+  const image = format === 'hdr' ? decodeHdr(bytes) : await decodeTiff(bytes, pageIndex)
   const canvas = await drawUpright(image, maxSizePx)
   const blob = await canvas.convertToBlob({ type: hasTransparency(image.rgba) ? 'image/png' : 'image/jpeg', quality: JPEG_QUALITY })
   const base64 = fromByteArray(new Uint8Array(await blob.arrayBuffer()))

@@ -1,3 +1,4 @@
+import { toByteArray } from 'base64-js'
 import fc from 'fast-check'
 
 import { findRawPreview, readRawPreview } from '#src/core/formats/raw-preview.js'
@@ -13,7 +14,13 @@ function createSource (bytes) {
     source.readByteCount += length
     return bytes.slice(position, position + length)
   }
+  source.readBase64 = async (position, length) => Buffer.from(await source.readBytes(position, length)).toString('base64')
   return source
+}
+
+async function extractPreview (source) {
+  const preview = await findRawPreview(source)
+  return preview && toByteArray(await readRawPreview(source, preview))
 }
 
 const createStripTags = jpeg => ({ 259: 7, 273: jpeg, 279: jpeg.length })
@@ -69,7 +76,7 @@ test.each([['an empty file', ''], ['text', 'This is not a camera file.']])('find
 
 test('writes the orientation of IFD0 into the extracted JPEG', async () => {
   const source = createSource(createCameraFile({ orientation: 8 }))
-  const jpeg = await readRawPreview(source, await findRawPreview(source))
+  const jpeg = await extractPreview(source)
   const [exifIfd] = await readIfdTree(createSource(jpeg.slice(12)))
   expect(exifIfd.get(TIFF_TAGS.orientation)).toEqual([8])
 })
@@ -78,7 +85,7 @@ test('replaces the Exif segment of the preview and keeps its colour profile', as
   const createSegment = (marker, text) => concatBytes([0xff, marker, 0, text.length + 2], encodeAscii(text))
   const segments = [createSegment(0xe1, 'Exif stale'), createSegment(0xe2, 'ICC_PROFILE')]
   const source = createSource(createTiff([createJpegTags(createJpegHeader({ width: 64, height: 48, segments }))]))
-  const text = String.fromCharCode(...await readRawPreview(source, await findRawPreview(source)))
+  const text = String.fromCharCode(...await extractPreview(source))
   expect(text).toContain('ICC_PROFILE')
   expect(text).not.toContain('stale')
 })
@@ -86,8 +93,8 @@ test('replaces the Exif segment of the preview and keeps its colour profile', as
 test('a mutated file yields a JPEG or null, within a bounded number of reads', async () => {
   await fc.assert(fc.asyncProperty(createMutationArbitrary(createCameraFile()), async bytes => {
     const source = createSource(bytes)
-    const preview = await findRawPreview(source)
-    if (preview) expect([...(await readRawPreview(source, preview)).subarray(0, 2)]).toEqual([0xff, 0xd8])
+    const jpeg = await extractPreview(source)
+    if (jpeg) expect([...jpeg.subarray(0, 2)]).toEqual([0xff, 0xd8])
     expect(source.readCount).toBeLessThan(500)
   }), { seed: 5, numRuns: 2000 })
 })

@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 
 import { decodeTiff } from '#src/webview/images/decode-tiff.js'
-import { createPixelTiff, encodeAscii } from '#test/support/image-fixtures.js'
+import { createPixelTags, createPixelTiff, createTiff, encodeAscii } from '#test/support/image-fixtures.js'
 import { createMutationArbitrary } from '#test/support/mutate-bytes.js'
 
 const createTwoPixelTiff = tags => createPixelTiff({ width: 2, height: 1, pixels: [[255, 0, 0], [0, 0, 255]], tags })
@@ -20,6 +20,16 @@ test('decodes CMYK without a window global, as in a Worker', async () => {
 
 test('reports the orientation tag', async () => {
   expect(await decodeTiff(createTwoPixelTiff({ 274: 6 }))).toMatchObject({ width: 2, height: 1, orientation: 6 })
+})
+
+test('decodes the page at pageIndex, not counting a reduced-resolution copy', async () => {
+  const createPage = (red, tags) => createPixelTags({ width: 1, height: 1, pixels: [[red, 0, 0]], tags })
+  const bytes = createTiff([createPage(10, { next: 1 }), createPage(20, { 254: 1, next: 2 }), createPage(30)])
+  expect((await decodeTiff(bytes, 1)).rgba[0]).toBe(30)
+})
+
+test('rejects a pageIndex past the end of a cyclic IFD chain', async () => {
+  await expect(decodeTiff(createTwoPixelTiff({ next: 0 }), 1)).rejects.toThrow('pageIndex 1')
 })
 
 test.each([

@@ -12,11 +12,11 @@ import { FailedImage } from './failed-image.js'
 import { usePager } from './use-pager.js'
 import { ZoomableImage } from './zoomable-image.js'
 
-function PageContent ({ file, cardInsets, onFailureShown, ...pageProps }) {
-  const { path, error } = useDisplayImage(file)
+function PageContent ({ file, tiffPageIndex, cardInsets, onFailureShown, ...pageProps }) {
+  const { path, error } = useDisplayImage(file, tiffPageIndex)
   const [loadError, setLoadError] = useState(null)
   if (error || loadError) return <FailedImage file={file} error={error} insets={cardInsets} onShow={onFailureShown} {...pageProps} />
-  return <ZoomableImage file={file} path={path} onError={setLoadError} {...pageProps} />
+  return <ZoomableImage file={file} path={path} hasPlaceholder={tiffPageIndex === 0} onError={setLoadError} {...pageProps} />
 }
 
 function ImagePage ({ fileId, pageIndex, pageStride, ...contentProps }) {
@@ -25,12 +25,12 @@ function ImagePage ({ fileId, pageIndex, pageStride, ...contentProps }) {
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: (pageIndex - position.get()) * pageStride }] }))
   return (
     <Animated.View aria-hidden={!contentProps.isCurrent} style={[StyleSheet.absoluteFill, offsetStyle]}>
-      {file && <PageContent key={file.relativePath} file={file} {...contentProps} />}
+      {file && <PageContent key={`${file.relativePath}:${file.format}:${contentProps.tiffPageIndex}`} file={file} {...contentProps} />}
     </Animated.View>
   )
 }
 
-export function ImagePager ({ fileIds, index, viewport, onIndexChange, ...contentProps }) {
+export function ImagePager ({ fileIds, index, tiffPageIndex, viewport, onIndexChange, ...contentProps }) {
   const pageStride = viewport.width + spacing.lg
   const pager = usePager({ index, pageCount: fileIds.length, pageStride, onIndexChange })
   return [index - 1, index, index + 1].filter(pageIndex => pageIndex in fileIds).map(pageIndex => (
@@ -42,6 +42,7 @@ export function ImagePager ({ fileIds, index, viewport, onIndexChange, ...conten
       pager={pager}
       viewport={viewport}
       isCurrent={pageIndex === index}
+      tiffPageIndex={pageIndex === index ? tiffPageIndex : 0}
       {...contentProps}
     />
   ))

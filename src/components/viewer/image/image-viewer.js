@@ -9,9 +9,11 @@ import { Page } from '#src/components/layout/page.js'
 import { formatNumber, formatSize } from '#src/core/formats/format-values.js'
 import { getViewerPath } from '#src/hooks/route-paths.js'
 import { useThumbnail } from '#src/hooks/use-thumbnail.js'
+import { useGetTiffPageCountQuery } from '#src/store/images/endpoints.js'
 import { useListFileIdsQuery } from '#src/store/library/endpoints.js'
 import { sizes } from '#src/styles/spacing.js'
 
+import { PageControls } from '../page-controls.js'
 import { ViewerHeader } from '../viewer-header.js'
 import { Filmstrip, FILMSTRIP_HEIGHT } from './filmstrip.js'
 import { ImagePager } from './image-pager.js'
@@ -35,10 +37,11 @@ function ImageHeader ({ file, index, imageCount }) {
   return <ViewerHeader file={file} subtitle={details.filter(Boolean).join(' · ')} hasDivider={false} />
 }
 
-export function ImageViewer ({ file, listing }) {
+export function ImageViewer ({ file, listing, position }) {
   const navigate = useNavigate()
   const insets = useSafeAreaInsets()
   const fileIds = useSiblingIds(file, listing)
+  const { currentData: tiffPageCount } = useGetTiffPageCountQuery({ fileId: file.id }, { skip: file.format !== 'tiff' })
   const [viewport, setViewport] = useState(null)
   const [areBarsVisible, setAreBarsVisible] = useState(true)
   const showBars = useCallback(() => setAreBarsVisible(true), [])
@@ -46,6 +49,8 @@ export function ImageViewer ({ file, listing }) {
   const index = fileIds?.indexOf(file.id)
   const hasFilmstrip = fileIds?.length > 1
   const showImage = nextIndex => navigate(getViewerPath(fileIds[nextIndex], { listing }), { replace: true })
+  const tiffPage = position?.page ?? 1
+  const showTiffPage = page => navigate(getViewerPath(file.id, { listing, position: { page } }), { replace: true })
   const cardInsets = { paddingTop: insets.top + sizes.header, paddingBottom: insets.bottom + (hasFilmstrip ? FILMSTRIP_HEIGHT : 0) }
 
   return (
@@ -56,6 +61,7 @@ export function ImageViewer ({ file, listing }) {
           <ImagePager
             fileIds={fileIds}
             index={index}
+            tiffPageIndex={tiffPage - 1}
             viewport={viewport}
             cardInsets={cardInsets}
             onIndexChange={showImage}
@@ -67,9 +73,12 @@ export function ImageViewer ({ file, listing }) {
       <OverlayBar edge='top' isVisible={areBarsVisible}>
         <ImageHeader file={file} index={index} imageCount={fileIds?.length} />
       </OverlayBar>
-      {hasFilmstrip && viewport && (
+      {viewport && (hasFilmstrip || tiffPageCount > 1) && (
         <OverlayBar edge='bottom' isVisible={areBarsVisible}>
-          <Filmstrip fileIds={fileIds} index={index} width={viewport.width - insets.left - insets.right} onIndexChange={showImage} />
+          {tiffPageCount > 1 && <PageControls page={tiffPage} pageCount={tiffPageCount} onPageRequest={showTiffPage} />}
+          {hasFilmstrip && (
+            <Filmstrip fileIds={fileIds} index={index} width={viewport.width - insets.left - insets.right} onIndexChange={showImage} />
+          )}
         </OverlayBar>
       )}
     </Page>

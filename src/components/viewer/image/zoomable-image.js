@@ -21,7 +21,7 @@ function getImageSize (loadedSize, storedWidth, storedHeight) {
   return { width, height: width * loadedSize.height / loadedSize.width }
 }
 
-export function ZoomableImage ({ file, path, viewport, pager, isCurrent, onTap, onError }) {
+export function ZoomableImage ({ file, path, hasPlaceholder, viewport, pager, isCurrent, onTap, onError }) {
   const thumbnail = useThumbnail(file)
   const [loadedSize, setLoadedSize] = useState(null)
   const [hasZoomed, setHasZoomed] = useState(false)
@@ -46,7 +46,7 @@ export function ZoomableImage ({ file, path, viewport, pager, isCurrent, onTap, 
           <ImageLayers
             file={file}
             path={path}
-            thumbnailPath={thumbnail.path}
+            thumbnailPath={hasPlaceholder ? thumbnail.path : null}
             imageSize={imageSize}
             fittedSize={fittedSize}
             isLoaded={Boolean(loadedSize)}

@@ -4,6 +4,7 @@ import { useState } from 'react'
 import { Keyboard, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { BottomBar } from '#src/components/layout/bottom-bar.js'
 import { Page } from '#src/components/layout/page.js'
 import { formatCount, formatSize } from '#src/core/formats/format-values.js'
 import { useLibrary } from '#src/hooks/use-library.js'
@@ -11,9 +12,9 @@ import { usePlatform } from '#src/hooks/use-platform.js'
 import { createStyles } from '#src/styles/create-styles.js'
 import { useTheme } from '#src/styles/theme.js'
 
+import { PageControls } from '../page-controls.js'
 import { PageSkeleton } from '../page-skeleton.js'
 import { ViewerHeader } from '../viewer-header.js'
-import { PdfPageBar } from './pdf-page-bar.js'
 import { PdfPasswordForm } from './pdf-password-form.js'
 
 export function PdfViewer ({ file, position, onFailure }) {
@@ -61,7 +62,11 @@ export function PdfViewer ({ file, position, onFailure }) {
           </View>
         )}
       </View>
-      {!isLocked && <PdfPageBar page={page} pageCount={pageCount} onPageRequest={nextPage => setPageRequest({ page: nextPage })} />}
+      {!isLocked && (
+        <BottomBar>
+          <PageControls page={page} pageCount={pageCount} onPageRequest={nextPage => setPageRequest({ page: nextPage })} />
+        </BottomBar>
+      )}
     </Page>
   )
 }

@@ -1,13 +1,12 @@
-// The page indicator of a PDF, with steps to the adjacent pages and a prompt for any other.
+// The page indicator of a PDF or a multi-page TIFF, with steps to the adjacent pages and a prompt for any other.
 
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import ChevronUp from 'lucide-react-native/icons/chevron-up'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { IconButton } from '#src/components/common/icon-button.js'
 import { Text } from '#src/components/common/text.js'
 import { Touchable } from '#src/components/common/touchable.js'
-import { BottomBar } from '#src/components/layout/bottom-bar.js'
 import { useOverlays } from '#src/components/overlay/use-overlays.js'
 import { AppError } from '#src/core/errors.js'
 import { spacing } from '#src/styles/spacing.js'
@@ -20,7 +19,7 @@ function parsePage (text, pageCount) {
   })
 }
 
-export function PdfPageBar ({ page, pageCount, onPageRequest }) {
+export function PageControls ({ page, pageCount, onPageRequest }) {
   const { promptText } = useOverlays()
   const indicator = pageCount ? `Page ${page} of ${pageCount}` : 'Opening…'
 
@@ -35,17 +34,18 @@ export function PdfPageBar ({ page, pageCount, onPageRequest }) {
   }
 
   return (
-    <BottomBar>
+    <View style={styles.controls}>
       <Touchable label={`${indicator}. Go to page`} disabled={!(pageCount > 1)} style={styles.indicator} onPress={promptForPage}>
         <Text variant='secondary' color='text' numberOfLines={1}>{indicator}</Text>
         {pageCount > 1 && <Text variant='secondary' color='accent' numberOfLines={1}>Go to…</Text>}
       </Touchable>
       <IconButton icon={ChevronUp} label='Previous page' isDisabled={!pageCount || page <= 1} onPress={() => onPageRequest(page - 1)} />
       <IconButton icon={ChevronDown} label='Next page' isDisabled={!pageCount || page >= pageCount} onPress={() => onPageRequest(page + 1)} />
-    </BottomBar>
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
+  controls: { width: '100%', flexDirection: 'row', paddingRight: spacing.xxs },
   indicator: { flex: 1, minHeight: 48, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center', columnGap: spacing.md, paddingHorizontal: spacing.md }
 })
