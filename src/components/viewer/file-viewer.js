@@ -8,7 +8,7 @@ import { VideoViewer } from '#src/components/video/video-viewer.js'
 import { ArchiveViewer, AudioRedirect } from './delegating-viewers.js'
 import { DocumentViewer } from './document/document-viewer.js'
 import { ImageViewer } from './image/image-viewer.js'
-import { PdfViewer } from './pdf/pdf-viewer.js'
+import { PdfViewer } from './pdf-viewer.js'
 import { RendererBoundary } from './renderer-boundary.js'
 import { UnsupportedViewer } from './unsupported-viewer.js'
 

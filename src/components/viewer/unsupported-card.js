@@ -1,10 +1,14 @@
 // Shown in place of a preview: the file's details, and ways to hand it to another app.
 
+import ExternalLink from 'lucide-react-native/icons/external-link'
+import Share from 'lucide-react-native/icons/share'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
+import { Button } from '#src/components/common/button.js'
 import { FramedSection } from '#src/components/common/framed-section.js'
 import { Text } from '#src/components/common/text.js'
 import { TypeTile } from '#src/components/file/type-tile.js'
+import { useItemActions } from '#src/components/file/use-item-actions.js'
 import { formatFullDate } from '#src/core/formats/format-dates.js'
 import { formatSize } from '#src/core/formats/format-values.js'
 import { sizes, spacing } from '#src/styles/spacing.js'
@@ -26,6 +30,7 @@ function Detail ({ label, value }) {
 
 // error, when it has a userMessage, explains the failure.
 export function UnsupportedCard ({ file, hasFailed = false, error }) {
+  const { shareItem, openInOtherApp } = useItemActions()
   return (
     <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
       <View style={styles.column}>
@@ -39,6 +44,10 @@ export function UnsupportedCard ({ file, hasFailed = false, error }) {
           <Detail label='Size' value={formatSize(file.sizeBytes)} />
           <Detail label='Modified' value={formatFullDate(file.modifiedAt)} />
         </FramedSection>
+        <View style={styles.actions}>
+          <Button label='Share' icon={Share} variant='secondary' style={styles.action} onPress={() => shareItem(file)} />
+          <Button label='Open in…' icon={ExternalLink} style={styles.action} onPress={() => openInOtherApp(file)} />
+        </View>
       </View>
     </ScrollView>
   )

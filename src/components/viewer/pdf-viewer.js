@@ -12,10 +12,10 @@ import { usePlatform } from '#src/hooks/use-platform.js'
 import { createStyles } from '#src/styles/create-styles.js'
 import { useTheme } from '#src/styles/theme.js'
 
-import { PageControls } from '../page-controls.js'
-import { PageSkeleton } from '../page-skeleton.js'
-import { ViewerHeader } from '../viewer-header.js'
-import { PdfPasswordForm } from './pdf-password-form.js'
+import { PageControls } from './page-controls.js'
+import { PageSkeleton } from './page-skeleton.js'
+import { PasswordForm } from './password-form.js'
+import { ViewerHeader } from './viewer-header.js'
 
 export function PdfViewer ({ file, position, onFailure }) {
   const styles = useStyles()
@@ -58,7 +58,7 @@ export function PdfViewer ({ file, position, onFailure }) {
         />
         {pageCount === null && (
           <View style={styles.cover}>
-            {isLocked ? <PdfPasswordForm rejectedPassword={rejectedPassword} onSubmit={setPassword} /> : <PageSkeleton />}
+            {isLocked ? <PasswordForm title='Locked PDF' rejectedPassword={rejectedPassword} onSubmit={setPassword} /> : <PageSkeleton />}
           </View>
         )}
       </View>
