@@ -1,0 +1,20 @@
+// Two groups of sections: side by side on a wide window, one after the other on a phone.
+
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+
+import { sizes } from '#src/styles/spacing.js'
+
+export function Columns ({ first, second }) {
+  const isWide = useWindowDimensions().width >= sizes.wideLayout
+  return (
+    <View style={isWide && styles.row}>
+      <View style={isWide && styles.column}>{first}</View>
+      <View style={isWide && styles.column}>{second}</View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  column: { flex: 1 }
+})
