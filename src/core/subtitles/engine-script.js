@@ -20,7 +20,7 @@ export async function writeEngineScript (library, { file, script, encoding, dela
   await writeDerivedFile(library, {
     file,
     outputPath,
-    write: temporaryPath => library.fileSystem.writeBytes(temporaryPath, bytes, { isProtected: file.isVault })
+    write: temporaryPath => library.fileSystem.writeBytes(temporaryPath, bytes)
   })
   return outputPath
 }

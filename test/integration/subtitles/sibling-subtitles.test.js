@@ -1,25 +1,6 @@
 import { findSiblingSubtitles } from '#src/core/subtitles/find-sibling-subtitles.js'
 import { findVideoForSubtitle } from '#src/core/subtitles/find-video-for-subtitle.js'
-import { createTestDirectory, createTestLibrary, importTestFile } from '#test/support/create-test-library.js'
-
-// Imports each path below a new directory, and returns the library with the files in the same order.
-async function createLibraryWith (paths) {
-  const library = await createTestLibrary()
-  const directoryIds = new Map([['', (await createTestDirectory(library, 'Films')).id]])
-  const files = []
-  for (const path of paths) {
-    const segments = path.split('/')
-    const name = segments.pop()
-    let directoryPath = ''
-    for (const segment of segments) {
-      const parentId = directoryIds.get(directoryPath)
-      directoryPath += `/${segment}`
-      if (!directoryIds.has(directoryPath)) directoryIds.set(directoryPath, (await createTestDirectory(library, segment, parentId)).id)
-    }
-    files.push(await importTestFile(library, { name, directoryId: directoryIds.get(directoryPath) }))
-  }
-  return { library, files }
-}
+import { createLibraryWithPaths } from '#test/support/create-library-with-paths.js'
 
 describe.each([
   ['the same name', 'Film.mkv', 'Film.srt'],
@@ -33,12 +14,12 @@ describe.each([
   ['only a language, beside the only video', 'Film.mkv', 'Subs/English.srt']
 ])('a subtitle with %s', (description, videoName, subtitlePath) => {
   test('is offered for the video', async () => {
-    const { library, files: [videoFile, subtitleFile] } = await createLibraryWith([videoName, subtitlePath])
+    const { library, files: [videoFile, subtitleFile] } = await createLibraryWithPaths([videoName, subtitlePath])
     expect((await findSiblingSubtitles(library, { videoFile })).map(subtitle => subtitle.file.id)).toEqual([subtitleFile.id])
   })
 
   test('leads back to the video', async () => {
-    const { library, files: [videoFile, subtitleFile] } = await createLibraryWith([videoName, subtitlePath])
+    const { library, files: [videoFile, subtitleFile] } = await createLibraryWithPaths([videoName, subtitlePath])
     expect(await findVideoForSubtitle(library, { subtitleFile })).toEqual(videoFile)
   })
 })
@@ -52,23 +33,23 @@ describe.each([
   ['only a language, beside two videos', ['One.mkv', 'Subs/English.srt', 'Two.mkv']]
 ])('a subtitle with %s', (description, paths) => {
   test('is not offered for the video', async () => {
-    const { library, files: [videoFile] } = await createLibraryWith(paths)
+    const { library, files: [videoFile] } = await createLibraryWithPaths(paths)
     expect(await findSiblingSubtitles(library, { videoFile })).toEqual([])
   })
 
   test('does not lead back to the video', async () => {
-    const { library, files: [videoFile, subtitleFile] } = await createLibraryWith(paths)
+    const { library, files: [videoFile, subtitleFile] } = await createLibraryWithPaths(paths)
     expect(await findVideoForSubtitle(library, { subtitleFile })).not.toEqual(videoFile)
   })
 })
 
 test('a text file with the video\'s name is not offered', async () => {
-  const { library, files: [videoFile] } = await createLibraryWith(['Film.mkv', 'Film.txt'])
+  const { library, files: [videoFile] } = await createLibraryWithPaths(['Film.mkv', 'Film.txt'])
   expect(await findSiblingSubtitles(library, { videoFile })).toEqual([])
 })
 
 test('siblings are read as ranges of the name index', async () => {
-  const { library, files: [videoFile] } = await createLibraryWith(['Film.mkv'])
+  const { library, files: [videoFile] } = await createLibraryWithPaths(['Film.mkv'])
   const querySpy = jest.spyOn(library.database, 'query')
   await findSiblingSubtitles(library, { videoFile })
 

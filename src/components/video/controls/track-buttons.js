@@ -1,0 +1,41 @@
+// The current subtitles, audio track and speed. Each opens its tab of the track sheet.
+
+import AudioLines from 'lucide-react-native/icons/audio-lines'
+import Captions from 'lucide-react-native/icons/captions'
+import CaptionsOff from 'lucide-react-native/icons/captions-off'
+import Gauge from 'lucide-react-native/icons/gauge'
+
+import { formatRate } from '#src/core/player/playback-rates.js'
+
+import { OptionButton } from './option-button.js'
+
+export function TrackButtons ({ player, preferences, actions }) {
+  const { media, tracks, subtitles } = player
+  const subtitleTrack = subtitles.error ? null : tracks.subtitleTrack
+  const subtitleValue = media ? subtitleTrack?.shortLabel ?? 'Off' : ''
+  const audioValue = media ? tracks.audioTrack?.shortLabel ?? 'None' : ''
+  const rateValue = formatRate(preferences.rate)
+
+  return (
+    <>
+      <OptionButton
+        canShrink
+        icon={subtitleTrack || !media ? Captions : CaptionsOff}
+        color={subtitleTrack ? 'accent' : 'text'}
+        value={subtitleValue}
+        label={`Subtitles: ${subtitleValue || 'loading'}`}
+        isDisabled={!media}
+        onPress={() => actions.openSheet('subtitles')}
+      />
+      <OptionButton
+        canShrink
+        icon={AudioLines}
+        value={audioValue}
+        label={`Audio: ${audioValue || 'loading'}`}
+        isDisabled={!media}
+        onPress={() => actions.openSheet('audio')}
+      />
+      <OptionButton icon={Gauge} value={rateValue} label={`Speed: ${rateValue}`} isDisabled={!media} onPress={() => actions.openSheet('speed')} />
+    </>
+  )
+}

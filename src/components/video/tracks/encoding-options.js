@@ -1,0 +1,19 @@
+// The list of text encodings. It stays open after a choice, so that the result can be judged on the picture.
+
+import ChevronLeft from 'lucide-react-native/icons/chevron-left'
+
+import { SUBTITLE_ENCODINGS } from '#src/core/subtitles/encodings.js'
+
+import { OptionRow } from './option-row.js'
+
+export function EncodingOptions ({ encoding, onChange, onBack }) {
+  return (
+    <>
+      <OptionRow icon={ChevronLeft} label='Back to subtitles' color='textSecondary' onPress={onBack} />
+      <OptionRow label='Automatic' isSelected={encoding === null} onPress={() => onChange(null)} />
+      {SUBTITLE_ENCODINGS.map(({ id, label }) => (
+        <OptionRow key={id} label={label} value={id.toUpperCase()} isSelected={id === encoding} onPress={() => onChange(id)} />
+      ))}
+    </>
+  )
+}

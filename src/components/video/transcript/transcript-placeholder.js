@@ -1,0 +1,51 @@
+// Stands in for the transcript while it loads, or says why there is none and how to get one.
+
+import Plus from 'lucide-react-native/icons/plus'
+import { ScrollView, StyleSheet, View } from 'react-native'
+
+import { Button } from '#src/components/common/button.js'
+import { Skeleton } from '#src/components/common/skeleton.js'
+import { Text } from '#src/components/common/text.js'
+import { spacing } from '#src/styles/spacing.js'
+
+const SKELETON_WIDTHS = ['58%', '74%', '46%', '66%']
+
+function describeAbsence ({ tracks, subtitles }) {
+  if (subtitles.error) return { title: 'Can’t read the file', message: subtitles.error.userMessage }
+  if (tracks.subtitleTrack) return { title: 'No transcript', message: 'Built-in subtitles have no transcript. A subtitle file lets you read along and search.' }
+  if (tracks.subtitleTracks.length > 0) return { title: 'Subtitles are off', message: 'Choose a subtitle file to read along and search.' }
+  return { title: 'No subtitles', message: 'Load a subtitle file to read along, search the dialogue and jump to a line.' }
+}
+
+export function TranscriptPlaceholder ({ player, actions }) {
+  if (!player.media || player.subtitles.isLoading) {
+    return (
+      <View style={styles.skeleton}>
+        {SKELETON_WIDTHS.map(width => (
+          <View key={width} style={styles.skeletonLine}><Skeleton width={36} height={12} /><Skeleton width={width} height={14} /></View>
+        ))}
+      </View>
+    )
+  }
+
+  const { title, message } = describeAbsence(player)
+  const { openSheet, loadSubtitle } = actions
+  const hasSubtitleFiles = player.tracks.subtitleTracks.some(track => track.subtitle)
+  return (
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <Text variant='title' accessibilityRole='header' style={styles.title}>{title}</Text>
+      <Text variant='secondary' style={styles.message}>{message}</Text>
+      {hasSubtitleFiles
+        ? <Button variant='secondary' label='Choose subtitles' onPress={() => openSheet('subtitles')} />
+        : <Button variant='secondary' icon={Plus} label='Load subtitle file' onPress={loadSubtitle} />}
+    </ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  skeleton: { flex: 1, overflow: 'hidden' },
+  skeletonLine: { height: 44, flexDirection: 'row', alignItems: 'center', gap: spacing.lg, paddingHorizontal: spacing.page },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+  title: { textAlign: 'center', textTransform: 'uppercase' },
+  message: { maxWidth: 320, marginBottom: spacing.xs, textAlign: 'center' }
+})
