@@ -5,6 +5,7 @@ import { Platform, StyleSheet, View } from 'react-native'
 // The package index also loads a demo interface and an icon font.
 import VLCPlayer from 'react-native-vlc-media-player/VLCPlayer'
 
+import { useAudioFocus } from './use-audio-focus.js'
 import { BackgroundVlcPlayer } from './vlc/background-vlc-player.js'
 import { useVlcSession } from './vlc/use-vlc-session.js'
 
@@ -40,6 +41,8 @@ export function MediaView (props) {
   const [layout, setLayout] = useState(null)
   const audioTrack = useLastDefinedValue(props.audioTrackId)
   const subtitlePath = useLastDefinedValue(props.subtitlePath)
+  // Background audio gets its focus from the media session.
+  useAudioFocus(!playsInBackground && !props.isPaused, () => props.onPlayingChange?.(false))
 
   // Before the first load there is no native player, and these props would be dropped.
   const loadedProps = isLoaded && {

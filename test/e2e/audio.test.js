@@ -48,6 +48,18 @@ test('dragging a row by its handle changes what plays next', async () => {
   expect(await readUpNext()).toEqual(['B', 'D'])
 })
 
+test('a queue of 10,000 files mounts only the rows near the screen', async () => {
+  await playAlbum()
+  await page.evaluate(() => {
+    const { queue } = window.sheaf.store.getState().audio
+    const fileIds = [...queue.fileIds, ...Array.from({ length: 9996 }, (_, index) => `file-${index}`)]
+    window.sheaf.store.dispatch({ type: 'audio/queueChanged', payload: { ...queue, fileIds } })
+  })
+  await page.getByText('9,999').waitFor()
+  await getButton('Play Unavailable file').waitFor()
+  expect(await page.getByTestId('queue-row').count()).toBeLessThanOrEqual(50)
+})
+
 test('scrubbing the timeline seeks the engine', async () => {
   await playAlbum()
   await getButton('Pause').tap()

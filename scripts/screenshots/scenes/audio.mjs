@@ -2,7 +2,6 @@
 
 import { createWav } from '#dev/automation/create-wav.js'
 import { seedFiles } from '#dev/automation/files.js'
-import { swipe } from '#dev/automation/touch.js'
 
 const tapButton = (page, name) => page.getByRole('button', { name }).first().tap()
 const waitForStatus = (page, status) => page.waitForFunction(expectedStatus => window.sheaf.store.getState().audio.status === expectedStatus, status)
@@ -51,8 +50,7 @@ export const scenes = [
     name: 'queue',
     async arrange (page) {
       await playAlbumTrack(page, /^01 First Light/)
-      await swipe(page.getByTestId('track-summary'), { dy: -200 })
-      await tapButton(page, 'Reorder Breakwater')
+      await tapButton(page, 'Queue actions for Low Tide')
     }
   },
   {

@@ -36,7 +36,7 @@ function TrackPlayer ({ file, isPaused, rate, startPositionMs, seekRequest }) {
     if (isPaused) dispatch(saveAudioPosition())
   }, [dispatch, isPaused])
 
-  // Timers can stop while the screen is locked; progress events do not.
+  // A timer can be late while the screen is locked; progress events keep arriving.
   function handleProgress (progress) {
     audioClock.update(progress)
     dispatch(checkSleepTimer())

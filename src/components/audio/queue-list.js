@@ -9,7 +9,7 @@ import { useDispatch } from 'react-redux'
 import { SectionLabel } from '#src/components/common/section-label.js'
 import { Text } from '#src/components/common/text.js'
 import { formatNumber } from '#src/core/formats/format-values.js'
-import { reorderQueue } from '#src/store/audio/queue-thunks.js'
+import { moveUpcomingFile } from '#src/store/audio/queue-thunks.js'
 import { spacing } from '#src/styles/spacing.js'
 
 import { QueueRow } from './queue-row.js'
@@ -33,18 +33,19 @@ export function QueueList ({ queue, repeatMode, header }) {
       testID='queue-list'
       data={fileIds}
       keyExtractor={fileId => fileId}
-      renderItem={({ item, index }) => <QueueRow fileId={item} queueIndex={firstIndex + index} isFirst={index === 0} />}
-      ListHeaderComponent={<>{header}<SectionLabel label='Up next' value={upcomingCount > 0 ? formatNumber(upcomingCount) : null} /></>}
+      renderItem={({ item, index }) => <QueueRow fileId={item} queueIndex={firstIndex + index} isFirst={index === 0} isLast={index === upcomingCount - 1} />}
+      ListHeaderComponent={<>{header}<SectionLabel label='Up next' value={upcomingCount > 0 ? formatNumber(upcomingCount) : null} style={styles.label} /></>}
       ListEmptyComponent={<Text variant='secondary' color='textTertiary' style={styles.empty}>{EMPTY_MESSAGES[repeatMode]}</Text>}
       panGesture={panGesture}
       initialNumToRender={6}
       windowSize={3}
       onEndReached={() => setRowLimit(Math.max(PAGE_SIZE, fileIds.length + PAGE_SIZE))}
-      onReorder={({ from, to }) => dispatch(reorderQueue(firstIndex + from, firstIndex + to))}
+      onReorder={({ from, to }) => dispatch(moveUpcomingFile(fileIds[from], to - from))}
     />
   )
 }
 
 const styles = StyleSheet.create({
-  empty: { paddingHorizontal: spacing.page, paddingVertical: spacing.md }
+  label: { paddingHorizontal: spacing.xl },
+  empty: { paddingHorizontal: spacing.xl, paddingVertical: spacing.md }
 })

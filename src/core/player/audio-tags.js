@@ -9,7 +9,6 @@ const COLUMN_NAMES = {
   title: 'title',
   artist: 'artist',
   album: 'album',
-  trackNumber: 'track_number',
   sampleRateHz: 'sample_rate_hz',
   bitDepth: 'bit_depth',
   bitsPerSecond: 'bits_per_second'

@@ -63,7 +63,6 @@ export async function readTags (fileSystem, source, { skipsPicture = false } = {
     title: toText(common.title),
     artist: toText(getArtist(common) ?? common.albumArtist),
     album: toText(common.album),
-    trackNumber: common.trackNumber ?? null,
     durationMs: Number.isFinite(durationSeconds) && durationSeconds > 0 ? Math.round(durationSeconds * 1000) : null,
     sampleRateHz: format.sampleRate ?? null,
     bitDepth: format.lossless ? format.bitsPerSample ?? null : null,

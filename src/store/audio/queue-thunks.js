@@ -87,12 +87,9 @@ export const toggleShuffle = () => (dispatch, getState) => {
   dispatch(shuffleToggled(isShuffled ? unshuffleQueue(queue) : shuffleQueue(queue, Math.random)))
 }
 
-export const reorderQueue = (fromIndex, toIndex) => (dispatch, getState) => {
-  dispatch(queueChanged(moveQueueEntry(selectAudio(getState()).queue, fromIndex, toIndex)))
-}
-
-export const moveToNext = fileId => (dispatch, getState) => {
+// By id, since the queue can advance while a menu is open or a row is held. The file stays behind the current one.
+export const moveUpcomingFile = (fileId, offset) => (dispatch, getState) => {
   const { queue } = selectAudio(getState())
-  const index = queue.fileIds.indexOf(fileId)
-  if (index > queue.index) dispatch(reorderQueue(index, queue.index + 1))
+  const index = queue?.fileIds.indexOf(fileId)
+  if (index > queue?.index) dispatch(queueChanged(moveQueueEntry(queue, index, Math.max(index + offset, queue.index + 1))))
 }

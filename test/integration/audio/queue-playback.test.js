@@ -1,5 +1,5 @@
 import { getFile } from '#src/core/library/get-items.js'
-import { moveToNext, toggleShuffle } from '#src/store/audio/queue-thunks.js'
+import { moveUpcomingFile, toggleShuffle } from '#src/store/audio/queue-thunks.js'
 import { cycleRepeatMode, pauseAudio, setSleepTimer } from '#src/store/audio/slice.js'
 import { closeAudio, resumeAudio, skipToNext, skipToPrevious, startSleepTimer } from '#src/store/audio/thunks.js'
 import { selectToasts } from '#src/store/toasts.js'
@@ -21,7 +21,7 @@ describe('queue', () => {
 
   test('follows a reordering when a track ends', async () => {
     const player = await startPlaying('A')
-    await player.dispatch(moveToNext(player.files.C.id))
+    await player.dispatch(moveUpcomingFile(player.files.C.id, -Infinity))
     await player.sendEngineEvent('onEnd')
     expect(player.getPlayingTitle()).toBe('C')
   })

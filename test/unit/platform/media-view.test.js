@@ -1,7 +1,7 @@
 // Runs the adapter over the wrapper's real JavaScript; only the native view is replaced.
 
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
-import { Platform, StyleSheet } from 'react-native'
+import { DeviceEventEmitter, NativeModules, Platform, StyleSheet } from 'react-native'
 
 import { MediaView } from '#src/platform/media-view.js'
 import { AUDIO_TRACKS, DURATION_MS, SEQUENCES, TEXT_TRACKS, VIDEO_SIZE } from '#test/support/vlc-event-sequences.js'
@@ -24,7 +24,10 @@ function sendEvents (...sequences) {
 
 const advanceTime = durationMs => act(() => jest.advanceTimersByTime(durationMs))
 
-beforeEach(() => jest.useFakeTimers())
+beforeEach(() => {
+  jest.useFakeTimers()
+  NativeModules.SheafMediaSession = { setForegroundPlaying () {}, addListener () {}, removeListeners () {} }
+})
 afterEach(() => {
   jest.restoreAllMocks()
   jest.useRealTimers()
@@ -167,4 +170,10 @@ test('ignores an iOS codec dialog during playback', () => {
   const { onError } = renderMediaView()
   sendEvents(SEQUENCES.ios.load(), [['onVideoError', { title: 'Codec not supported', message: 'VLC could not decode the format "mlp "' }]])
   expect(onError).not.toHaveBeenCalled()
+})
+
+test('reports a call or unplugged headphones as a pause', () => {
+  const { onPlayingChange } = renderMediaView()
+  act(() => { DeviceEventEmitter.emit('SheafAudioInterruption') })
+  expect(onPlayingChange.mock.calls).toEqual([[false]])
 })

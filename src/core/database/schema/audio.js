@@ -6,7 +6,6 @@ export const audioStatements = [
     title TEXT,
     artist TEXT,
     album TEXT,
-    track_number INTEGER,
     sample_rate_hz INTEGER,
     bit_depth INTEGER,
     bits_per_second INTEGER
