@@ -48,18 +48,18 @@ function selectHit (matches, termCount) {
   return hit
 }
 
-// The part of the chunk that shares the hit's position: its line, cue, page, slide or sheet.
+// The hit's line, paragraph or spreadsheet row. In a page or a cue, line breaks are only layout, so all of it is used.
 function locateHit ({ text, anchors }, hit) {
   const anchorIndex = anchors.findLastIndex(([offset]) => offset <= hit.start)
   const [start, position] = anchors[anchorIndex]
-  if (position.line === undefined) return { start, end: anchors[anchorIndex + 1]?.[0] ?? text.length, position }
+  if ('page' in position || 'timeMs' in position) return { start, end: anchors[anchorIndex + 1]?.[0] ?? text.length, position }
 
   const lines = text.slice(start, hit.start).split('\n')
   const lineEnd = text.indexOf('\n', hit.start)
   return {
     start: hit.start - lines.at(-1).trimStart().length,
     end: lineEnd === -1 ? text.length : lineEnd,
-    position: { line: position.line + lines.length - 1 }
+    position: 'line' in position ? { line: position.line + lines.length - 1 } : position
   }
 }
 

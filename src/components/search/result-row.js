@@ -1,0 +1,56 @@
+// One search result: the file, the snippet of a content match, and where the hit is.
+
+import Play from 'lucide-react-native/icons/play'
+import { StyleSheet, View } from 'react-native'
+
+import { FileName } from '#src/components/common/file-name.js'
+import { Icon } from '#src/components/common/icon.js'
+import { Text } from '#src/components/common/text.js'
+import { Touchable } from '#src/components/common/touchable.js'
+import { FileThumbnail } from '#src/components/file/file-thumbnail.js'
+import { formatDuration, formatNumber, formatSize } from '#src/core/formats/format-values.js'
+import { sizes, spacing } from '#src/styles/spacing.js'
+
+import { HighlightedText } from './highlighted-text.js'
+
+const POSITION_UNITS = ['line', 'page', 'slide', 'sheet']
+
+function describeDetail ({ file, position = {} }) {
+  if (position.timeMs !== undefined) return `play from ${formatDuration(position.timeMs)}`
+  const unit = POSITION_UNITS.find(unit => position[unit] !== undefined)
+  return unit ? `${unit} ${formatNumber(position[unit])}` : formatSize(file.sizeBytes)
+}
+
+export function ResultRow ({ result, ...touchableProps }) {
+  const { file, directoryPath, highlightedName, snippet, position } = result
+  const isDialogue = position?.timeMs !== undefined
+  const detail = describeDetail(result)
+  const label = [file.name, snippet?.text, directoryPath, detail].filter(Boolean).join(', ')
+
+  return (
+    <Touchable label={label} feedback='highlight' style={[styles.row, snippet && styles.snippetRow]} {...touchableProps}>
+      <FileThumbnail file={file} />
+      <View style={styles.lines}>
+        {highlightedName ? <HighlightedText excerpt={highlightedName} /> : <FileName name={file.name} />}
+        {snippet && <HighlightedText excerpt={snippet} variant='secondary' isQuoted={isDialogue} />}
+        <View style={styles.details}>
+          <Text variant='meta' color='textTertiary' numberOfLines={1} ellipsizeMode='head' style={styles.path}>{directoryPath}</Text>
+          <View style={styles.detail}>
+            <Text variant='meta' color='textTertiary'>·</Text>
+            {isDialogue && <Icon icon={Play} size={9} color='accent' isFilled />}
+            <Text variant='meta' color={isDialogue ? 'accent' : 'textTertiary'}>{detail}</Text>
+          </View>
+        </View>
+      </View>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.fileRow, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.page, paddingVertical: spacing.sm },
+  snippetRow: { alignItems: 'flex-start', paddingVertical: 10 },
+  lines: { flex: 1, gap: spacing.xxs },
+  details: { flexDirection: 'row', alignItems: 'center', gap: 7 },
+  path: { flexShrink: 1 },
+  detail: { flexDirection: 'row', alignItems: 'center', gap: 7 }
+})
