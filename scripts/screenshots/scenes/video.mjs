@@ -14,6 +14,7 @@ const CLIP_PATH = 'dev/sample-library/files/Inbox/Coast at dusk.mp4'
 const showEpisode = (...buttonNames) => async page => {
   await browseTo(page, 'Films', EPISODE_2)
   await pauseAt(page, 12_000)
+  await page.getByTestId('subtitle-cue').waitFor()
   for (const name of buttonNames) await tapButton(page, name)
 }
 

@@ -8,7 +8,7 @@ const SUBTITLES_OFF = { isOff: true }
 export function toTrackChoice (track) {
   if (!track) return SUBTITLES_OFF
   const { key, language, role, title, detail } = track
-  return { key, language, role, title, detail }
+  return { key, language, role, title, detail, isEmbedded: 'engineId' in track }
 }
 
 // A choice made for another video: its key means nothing here.

@@ -1,7 +1,7 @@
 // Builds a cue's plain text and styled spans from the fragments that a markup parser found.
 
 // Drops blank lines and the spaces around line breaks.
-export function trimLines (text) {
+function trimLines (text) {
   const trimmedText = text.trim()
   return trimmedText.includes('\n') ? trimmedText.split('\n').map(line => line.trim()).filter(Boolean).join('\n') : trimmedText
 }

@@ -1,6 +1,6 @@
 // Reads the markup of an SRT or WebVTT cue: italic, bold and top placement are kept, and every other tag is removed.
 
-import { createCueContent, isTopAlignment, replaceAssEscapes, trimLines } from './cue-content.js'
+import { createCueContent, isTopAlignment, replaceAssEscapes } from './cue-content.js'
 
 // An HTML-like tag, a WebVTT karaoke timestamp, an ASS override block, or a MicroDVD or brace-style control code.
 // "2<3" and "{sighs}" are dialogue.
@@ -19,6 +19,8 @@ function decodeEntity (entity, decimalDigits, hexadecimalDigits, name) {
 
 const decodeEscapes = text => replaceAssEscapes(text.includes('&') ? text.replace(ENTITY_PATTERN, decodeEntity) : text)
 
+const hasMarkup = text => text.includes('<') || text.includes('{') || text.includes('&') || text.includes('\\')
+
 function applyOverrides (block, state) {
   for (const [, name, value] of block.matchAll(OVERRIDE_PATTERN)) {
     if (name === 'i') state.isItalic = value !== '0'
@@ -33,12 +35,13 @@ function applyTag (tag, state) {
   if (match) state[match[2].toLowerCase() === 'i' ? 'isItalic' : 'isBold'] = !match[1]
 }
 
+// `markup` has no blank or padded lines.
 export function parseCueMarkup (markup) {
-  if (!markup.includes('<') && !markup.includes('{')) return { text: trimLines(decodeEscapes(markup)), spans: null, isTop: false }
+  if (!hasMarkup(markup)) return { text: markup, spans: null, isTop: false }
   const state = { isItalic: false, isBold: false, isTop: null }
   const fragments = []
   // Text is at the even indexes and tags at the odd ones.
-  const parts = markup.trim().split(TAG_PATTERN)
+  const parts = markup.split(TAG_PATTERN)
   for (let index = 0; index < parts.length; index++) {
     const part = parts[index]
     if (index % 2 === 0) {

@@ -4,21 +4,36 @@ import { parseCueMarkup } from './parse-cue-markup.js'
 
 // Machine translators add spaces after the colons and shorten the arrow.
 const TIMESTAMP = '(?:(\\d{1,3}): ?)?(\\d\\d?): ?(\\d\\d?)(?:[,.:] ?(\\d{1,9}))?'
-const TIMING_PATTERN = new RegExp(`\\s*${TIMESTAMP}[^\\S\\n]*-{1,3}>[^\\S\\n]*${TIMESTAMP}`, 'y')
+const TIMING_PATTERN = new RegExp(`^\\s*${TIMESTAMP}\\s*-{1,3}>\\s*${TIMESTAMP}`)
+// Nearly every timing line has this form. Reading it without capture groups is faster in an interpreter.
+const CANONICAL_TIMING_PATTERN = /^\d\d:\d\d:\d\d[,.]\d\d\d --> \d\d:\d\d:\d\d[,.]\d\d\d(?!\d)/
+const CANONICAL_END_OFFSET = '00:00:00,000 --> '.length
 const DAMAGED_TIMING_PATTERN = /^\s*-?\w{1,3}:\w\w?[:.,]/
+const MIN_TIMING_LINE_LENGTH = '0:0.0->0:0'.length
 const INDEX_PATTERN = /^\s*\d+\s*$/
 const WEBVTT_METADATA_PATTERN = /^(?:NOTE|STYLE|REGION)(?:\s|$)/
 const WEBVTT_LINE_SETTING_PATTERN = /\sline:(\d+)(?:\.\d+)?(%?)/
-const FRACTION_DIVISORS = [1, 10, 100, 1e3, 1e4, 1e5, 1e6, 1e7, 1e8, 1e9]
 
 function toMilliseconds (hours, minutes, seconds, fraction) {
-  const fractionMs = fraction ? Math.round(fraction * 1000 / FRACTION_DIVISORS[fraction.length]) : 0
+  const fractionMs = fraction ? Math.round(fraction * 1000 / 10 ** fraction.length) : 0
   return (hours ?? 0) * 3_600_000 + minutes * 60_000 + seconds * 1000 + fractionMs
+}
+
+// The character codes of the digits are weighted as they are; the constant is the same sum for "00:00:00,000".
+const ZERO_TIMESTAMP_SUM = 48 * (11 * 3_600_000 + 11 * 60_000 + 11 * 1000 + 111)
+
+function readCanonicalTimestamp (line, offset) {
+  return (line.charCodeAt(offset) * 10 + line.charCodeAt(offset + 1)) * 3_600_000 +
+    (line.charCodeAt(offset + 3) * 10 + line.charCodeAt(offset + 4)) * 60_000 +
+    (line.charCodeAt(offset + 6) * 10 + line.charCodeAt(offset + 7)) * 1000 +
+    line.charCodeAt(offset + 9) * 100 + line.charCodeAt(offset + 10) * 10 + line.charCodeAt(offset + 11) - ZERO_TIMESTAMP_SUM
 }
 
 // Returns null for a line of dialogue that contains an arrow, and { isDamaged } for a timing line that cannot be used.
 function parseTimingLine (line) {
-  TIMING_PATTERN.lastIndex = 0
+  if (CANONICAL_TIMING_PATTERN.test(line)) {
+    return { isDamaged: false, startMs: readCanonicalTimestamp(line, 0), endMs: readCanonicalTimestamp(line, CANONICAL_END_OFFSET), line }
+  }
   const match = TIMING_PATTERN.exec(line)
   if (!match) return DAMAGED_TIMING_PATTERN.test(line) ? { isDamaged: true } : null
   // Both formats require fractions. Without either one the fields could as well be minutes, seconds and frames.
@@ -37,46 +52,51 @@ function hasTopLineSetting (timingLine) {
   return match !== null && Number(match[1]) < (match[2] ? 50 : 8)
 }
 
-// `body` is the text between two timing lines. It ends with the next cue's index or WebVTT identifier, if that has one.
-function removeNextCueIdentifier (body, isWebVtt) {
-  const trimmedBody = body.trimEnd()
-  const lastLineStart = trimmedBody.lastIndexOf('\n') + 1
-  const isDirectlyAboveTiming = !body.includes('\n', trimmedBody.length)
-  const isAfterBlankLine = lastLineStart > 1 && trimmedBody[lastLineStart - 2] === '\n'
-  // A number on its own is dialogue only when it is the cue's one line of text, or directly follows that text.
-  const isIdentifier = INDEX_PATTERN.test(trimmedBody.slice(lastLineStart))
-    ? isDirectlyAboveTiming || (isAfterBlankLine && trimmedBody.slice(0, lastLineStart).trim() !== '')
-    : isWebVtt && isDirectlyAboveTiming && isAfterBlankLine
-  return isIdentifier ? trimmedBody.slice(0, lastLineStart) : trimmedBody
+const isBlank = line => line.trim() === ''
+
+// The lines before a timing line end with that cue's index or WebVTT identifier, if it has one. Returns where they stop being text.
+function findBodyEnd (lines, bodyStart, timingIndex, isWebVtt) {
+  let lastIndex = timingIndex - 1
+  while (lastIndex >= bodyStart && isBlank(lines[lastIndex])) lastIndex--
+  if (lastIndex < bodyStart) return bodyStart
+  const isNumber = INDEX_PATTERN.test(lines[lastIndex])
+  if (lastIndex === timingIndex - 1) return isNumber || (isWebVtt && isBlank(lines[lastIndex - 1])) ? lastIndex : timingIndex
+  // In a double-spaced file a blank line follows the index too. A number that is a cue's only text is dialogue.
+  const isSpacedIndex = isNumber && isBlank(lines[lastIndex - 1]) && !lines.slice(bodyStart, lastIndex).every(isBlank)
+  return isSpacedIndex ? lastIndex : timingIndex
 }
 
-function removeWebVttMetadata (body) {
-  return body.split('\n\n').filter((block, index) => index === 0 || !WEBVTT_METADATA_PATTERN.test(block.trimStart())).join('\n')
+// Joins the lines that are not blank. A WebVTT comment or style block runs to the next blank line.
+function readBody (lines, bodyStart, bodyEnd, isWebVtt) {
+  let body = ''
+  let isMetadata = false
+  for (let index = bodyStart; index < bodyEnd; index++) {
+    const line = lines[index].trim()
+    if (isWebVtt && isBlank(lines[index - 1])) isMetadata = WEBVTT_METADATA_PATTERN.test(line)
+    if (line !== '' && !isMetadata) body = body === '' ? line : `${body}\n${line}`
+  }
+  return body
 }
 
 function createCue (timing, body, isWebVtt) {
-  const { text, spans, isTop } = parseCueMarkup(isWebVtt ? removeWebVttMetadata(body) : body)
+  const { text, spans, isTop } = parseCueMarkup(body)
   return { startMs: timing.startMs, endMs: timing.endMs, text, spans, isTop: isTop || (isWebVtt && hasTopLineSetting(timing.line)) }
 }
 
 // `text` has LF line endings. A cue with a damaged timing line is skipped together with its text.
 export function parseSrt (text, { isWebVtt }) {
+  const lines = text.split('\n')
   const cues = []
   let timing = { isDamaged: true }
   let bodyStart = 0
-  let arrowIndex = text.indexOf('->')
-  while (arrowIndex !== -1) {
-    const lineStart = text.lastIndexOf('\n', arrowIndex) + 1
-    const newlineIndex = text.indexOf('\n', arrowIndex)
-    const lineEnd = newlineIndex === -1 ? text.length : newlineIndex
-    const nextTiming = parseTimingLine(text.slice(lineStart, lineEnd))
-    if (nextTiming) {
-      if (!timing.isDamaged) cues.push(createCue(timing, removeNextCueIdentifier(text.slice(bodyStart, lineStart - 1), isWebVtt), isWebVtt))
-      timing = nextTiming
-      bodyStart = lineEnd
-    }
-    arrowIndex = text.indexOf('->', lineEnd)
+  for (let index = 0; index < lines.length; index++) {
+    const line = lines[index]
+    const nextTiming = line.length >= MIN_TIMING_LINE_LENGTH && line.includes('->') && parseTimingLine(line)
+    if (!nextTiming) continue
+    if (!timing.isDamaged) cues.push(createCue(timing, readBody(lines, bodyStart, findBodyEnd(lines, bodyStart, index, isWebVtt), isWebVtt), isWebVtt))
+    timing = nextTiming
+    bodyStart = index + 1
   }
-  if (!timing.isDamaged) cues.push(createCue(timing, text.slice(bodyStart), isWebVtt))
+  if (!timing.isDamaged) cues.push(createCue(timing, readBody(lines, bodyStart, lines.length, isWebVtt), isWebVtt))
   return cues
 }

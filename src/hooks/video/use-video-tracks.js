@@ -31,8 +31,10 @@ export function useVideoTracks ({ file, media, initialChoices, initialSubtitles 
   const audioTracks = useMemo(() => describeAudioTracks({ engineTracks: media?.audioTracks ?? NO_TRACKS, tagTracks }), [media, tagTracks])
   const subtitleTracks = useMemo(() => describeSubtitleTracks({ subtitles, engineTracks: media?.textTracks ?? NO_TRACKS, tagTracks }), [media, subtitles, tagTracks])
   const audioTrack = selectAudioTrack({ tracks: audioTracks, choice: choices.audio })
-  // Until the engine has listed its tracks, the preferred one may be missing.
-  const subtitleTrack = media && selectSubtitleTrack({ tracks: subtitleTracks, choice: choices.subtitle, audioLanguage: audioTrack?.language, deviceLanguage })
+  // A subtitle file starts loading beside the engine, unless a built-in track that is not listed yet would replace it.
+  const subtitleTrack = !media && choices.subtitle?.isEmbedded
+    ? null
+    : selectSubtitleTrack({ tracks: subtitleTracks, choice: choices.subtitle, audioLanguage: audioTrack?.language, deviceLanguage })
   const subtitle = subtitleTrack?.subtitle ? { ...subtitleTrack.subtitle, ...settingsByFileId[subtitleTrack.subtitle.file.id] } : null
   if (subtitle && subtitle.file.id !== shownFileId) setShownFileId(subtitle.file.id)
 

@@ -11,7 +11,7 @@ import { OptionButton } from './option-button.js'
 
 export function TrackButtons ({ player, preferences, actions }) {
   const { media, tracks, subtitles } = player
-  const subtitleTrack = subtitles.error ? null : tracks.subtitleTrack
+  const subtitleTrack = subtitles.error || !media ? null : tracks.subtitleTrack
   const subtitleValue = media ? subtitleTrack?.shortLabel ?? 'Off' : ''
   const audioValue = media ? tracks.audioTrack?.shortLabel ?? 'None' : ''
   const rateValue = formatRate(preferences.rate)

@@ -23,7 +23,7 @@ export function VideoStage ({ player, size, fitMode, aspectRatio, hasControls, o
       <VideoEngine key={playback.engineKey} player={player} fitMode={fitMode} onFailure={onFailure} />
       {!media && !hasControls && <ActivityIndicator accessibilityLabel='Loading video' color={colors.accent} size='large' style={StyleSheet.absoluteFill} />}
       {hasControls && <EdgeShade />}
-      {subtitles.isDrawnByApp && !playback.isEnded && (
+      {media && subtitles.isDrawnByApp && !playback.isEnded && (
         <SubtitleOverlay
           cueIndex={subtitles.cueIndex}
           cueClock={subtitles.cueClock}
