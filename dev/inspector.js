@@ -7,10 +7,12 @@ import { toFile } from '#src/core/library/records.js'
 import { INBOX_DIRECTORY_ID, ROOT_DIRECTORY_ID } from '#src/core/library/system-directories.js'
 import { launchApi } from '#src/store/library/launch-api.js'
 import { updateSettings } from '#src/store/settings.js'
+import { lockVault } from '#src/store/vault/thunks.js'
 
 export function createInspector ({ store, library }) {
   return {
     isOpen: () => launchApi.endpoints.openLibrary.select()(store.getState()).isSuccess,
+    lockVault: () => store.dispatch(lockVault()),
     updateSettings: changes => store.dispatch(updateSettings(changes)),
     createDirectory: ({ name, parentId = ROOT_DIRECTORY_ID }) => createDirectory(library, { name, parentId }),
 

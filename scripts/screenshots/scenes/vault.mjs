@@ -1,0 +1,34 @@
+// The vault: locked in each way, empty and filled, and its settings.
+
+import { openTab } from '#dev/automation/organize.js'
+import { enableVault, openVault, setUnlockResult } from '#dev/automation/vault.js'
+
+const SAMPLE_DIRECTORY = 'dev/sample-library/files'
+
+const openAfterPrompt = result => async page => {
+  await setUnlockResult(page, result)
+  await openVault(page)
+}
+
+export const scenes = [
+  { name: 'cancelled', arrange: openAfterPrompt('cancelled') },
+  { name: 'failed', arrange: openAfterPrompt('failed') },
+  { name: 'locked-out', arrange: openAfterPrompt('lockedOut') },
+  { name: 'empty', arrange: openVault },
+  {
+    name: 'files',
+    arrange: page => openVault(page, [
+      { path: `${SAMPLE_DIRECTORY}/Clients/Fjord shoot/DSC_2.jpg`, name: 'Cabin.jpg' },
+      { name: 'Recovery codes.txt' },
+      { path: `${SAMPLE_DIRECTORY}/Films/Northern Light S01E01.mkv`, name: 'Rough cut.mkv' }
+    ])
+  },
+  {
+    name: 'no-passcode',
+    async arrange (page) {
+      await enableVault(page)
+      await page.evaluate(() => window.sheaf.controls.setHasPasscode(false))
+      await openTab(page, 'Settings')
+    }
+  }
+]
