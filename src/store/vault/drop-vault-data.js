@@ -16,7 +16,7 @@ function findItems (value, items = []) {
 export function dropVaultData (movedFileIds = []) {
   return (dispatch, getState) => {
     const entries = Object.values(getState()[api.reducerPath].queries)
-      .filter(entry => entry.data !== undefined && entry.error === undefined)
+      .filter(entry => entry.status === 'fulfilled')
       .map(entry => ({ ...entry, items: findItems([entry.originalArgs, entry.data]) }))
 
     const nonVaultIds = new Set(entries.flatMap(entry => entry.items).filter(item => !item.isVault).map(item => item.id))
@@ -31,6 +31,5 @@ export function dropVaultData (movedFileIds = []) {
     dispatch(api.util.upsertQueryEntries(
       nonVaultEntries.map(({ endpointName, originalArgs, data }) => ({ endpointName, arg: originalArgs, value: data }))
     ))
-    dispatch(api.util.invalidateTags(['Items']))
   }
 }

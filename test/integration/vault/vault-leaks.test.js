@@ -1,4 +1,4 @@
-import { addFilesToCollection } from '#src/core/collections/collection-files.js'
+import { addCollectionFiles } from '#src/core/collections/collection-files.js'
 import { createCollection } from '#src/core/collections/edit-collections.js'
 import { writeDerivedFile } from '#src/core/library/derived-files.js'
 import { getFile } from '#src/core/library/get-items.js'
@@ -36,7 +36,7 @@ beforeEach(async () => {
   await importTestFile(library, { name: 'public.md', content: 'Nothing to hide.' })
   await indexAllFiles(library)
   collection = await createCollection(library, { name: 'Reading' })
-  await addFilesToCollection(library, { collectionId: collection.id, fileIds: [file.id] })
+  await addCollectionFiles(library, { collectionId: collection.id, fileIds: [file.id] })
 })
 
 test('a file moved into the locked vault is in no query, store, database text or unprotected file', async () => {
