@@ -4,13 +4,14 @@ import { existsSync } from 'node:fs'
 import { delimiter, join } from 'node:path'
 import { chromium } from 'playwright-core'
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome']
+// The headless shell comes first because it opens a page about three times as fast.
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
 const ACTION_TIMEOUT_MS = 45_000
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 }
 
 function findChromium () {
-  const candidates = process.env.PATH.split(delimiter).flatMap(directory => EXECUTABLE_NAMES.map(name => join(directory, name)))
+  const candidates = EXECUTABLE_NAMES.flatMap(name => process.env.PATH.split(delimiter).map(directory => join(directory, name)))
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(path => existsSync(path))
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.')
   return executablePath
