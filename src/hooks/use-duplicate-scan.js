@@ -28,7 +28,7 @@ export function useDuplicateScan () {
     let lastProgressAt = 0
 
     function onProgress (progress) {
-      if (Math.abs(Date.now() - lastProgressAt) < PROGRESS_INTERVAL_MS) return
+      if (progress.completedCount > 0 && Math.abs(Date.now() - lastProgressAt) < PROGRESS_INTERVAL_MS) return
       lastProgressAt = Date.now()
       setScan({ isScanning: true, progress })
     }

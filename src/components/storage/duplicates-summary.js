@@ -35,7 +35,7 @@ export function DuplicatesSummary () {
       {!hasDuplicates && !isChecking && !error && <Row label='No duplicates' detail='Every file is stored once' style={styles.row} />}
       {error && (
         <Row label='Couldn’t check' detail={error.userMessage} style={styles.row}>
-          <Button variant='secondary' label='Retry' onPress={scan.retry} style={styles.button} />
+          <Button variant='secondary' label='Retry' onPress={() => scan.retry()} style={styles.button} />
         </Row>
       )}
       {scan.unreadableCount > 0 && <Banner tone='warning' message={`${formatCount(scan.unreadableCount, 'file')} couldn’t be read`} />}

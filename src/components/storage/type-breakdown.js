@@ -14,7 +14,7 @@ import { useTheme } from '#src/styles/theme.js'
 import { RING_SIZE, RingChart } from './ring-chart.js'
 
 const ENTRY_COUNT_BESIDE_RING = 4
-const COLUMN_GAP = spacing.lg
+const COLUMN_GAP = spacing.xl
 
 export function TypeBreakdown ({ typeTotals, sizeBytes }) {
   const navigate = useNavigate()
