@@ -92,15 +92,16 @@ test('an edge swipe does nothing on Android', async () => {
 test('a pushed page does not slide under reduced motion', async () => {
   const { page } = await openApp({ reducedMotion: 'reduce' })
   await tapTab(page, 'Settings')
-  const positions = await page.getByRole('button', { name: 'About privacy' }).evaluate(async button => {
-    button.click()
+  const positions = await page.getByRole('button', { name: 'About privacy' }).evaluate(button => new Promise(resolve => {
     const leftEdges = []
-    for (let frame = 0; frame < 20; frame++) {
-      await new Promise(resolve => requestAnimationFrame(resolve))
+    function recordFrame () {
       leftEdges.push(document.querySelector('[aria-label="Back"]')?.getBoundingClientRect().left)
+      if (leftEdges.length < 20) requestAnimationFrame(recordFrame)
+      else resolve(leftEdges.filter(left => left < window.innerWidth))
     }
-    return leftEdges.filter(left => left < window.innerWidth)
-  })
+    button.click()
+    recordFrame()
+  }))
   expect(new Set(positions).size).toBe(1)
 })
 

@@ -32,11 +32,11 @@ test('the default sort is stored', async () => {
 
 test('clearing the thumbnail cache removes its files', async () => {
   const { page } = await openApp()
-  const thumbnailPath = await page.evaluate(async () => {
+  const thumbnailPath = await page.evaluate(() => {
     const { fileSystem, paths } = window.sheaf.library
     const path = paths.getThumbnailPath({ id: 'cached', isVault: false })
-    await fileSystem.makeDirectory(paths.getThumbnailDirectory({ isVault: false }))
-    await fileSystem.writeBytes(path, new Uint8Array(5000))
+    fileSystem.makeDirectory(paths.getThumbnailDirectory({ isVault: false }))
+    fileSystem.setBytes(path, new Uint8Array(5000))
     return path
   })
   await page.getByRole('tab', { name: 'Settings' }).tap()

@@ -12,9 +12,8 @@ import { createStyles } from '#src/styles/create-styles.js'
 import { slideTiming } from '#src/styles/motion.js'
 import { sizes, spacing } from '#src/styles/spacing.js'
 
-import { FileName } from './file-name.js'
+import { Heading } from './heading.js'
 import { IconButton } from './icon-button.js'
-import { Text } from './text.js'
 
 const CLOSE_DISTANCE = 80
 const CLOSE_VELOCITY = 800
@@ -63,10 +62,7 @@ function SheetPanel ({ progress, isOpen, onClose, title, subtitle, leading, head
             {Boolean(title) && (
               <View style={styles.titleRow}>
                 {leading}
-                <View accessible accessibilityRole='header' style={styles.titles}>
-                  <FileName name={title} isBold />
-                  {Boolean(subtitle) && <Text variant='meta'>{subtitle}</Text>}
-                </View>
+                <Heading title={title} subtitle={subtitle} isBold style={styles.titles} />
                 <IconButton icon={X} size={20} label='Close' onPress={requestClose} />
               </View>
             )}

@@ -3,9 +3,8 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import { View } from 'react-native'
 
-import { FileName } from '#src/components/common/file-name.js'
+import { Heading } from '#src/components/common/heading.js'
 import { IconButton } from '#src/components/common/icon-button.js'
-import { Text } from '#src/components/common/text.js'
 import { useGoBack } from '#src/hooks/use-go-back.js'
 import { createStyles } from '#src/styles/create-styles.js'
 import { sizes, spacing } from '#src/styles/spacing.js'
@@ -16,10 +15,7 @@ export function BackHeader ({ title = '', subtitle, actions, onBack, hasDivider 
   return (
     <View style={[styles.header, hasDivider && styles.divider, style]}>
       <IconButton icon={ChevronLeft} size={24} label='Back' onPress={onBack ?? goBack} />
-      <View accessible accessibilityRole='header' style={styles.titles}>
-        <FileName name={title} />
-        {Boolean(subtitle) && <Text variant='meta' numberOfLines={1}>{subtitle}</Text>}
-      </View>
+      <Heading title={title} subtitle={subtitle} subtitleLineCount={1} style={styles.titles} />
       {actions}
     </View>
   )

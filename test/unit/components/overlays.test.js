@@ -32,6 +32,9 @@ function renderOverlays ({ isPlayerScope = false } = {}) {
   }
 }
 
+// Closing animations would otherwise finish outside act.
+beforeEach(() => { jest.useFakeTimers() })
+
 const pressButton = name => act(async () => fireEvent.press(screen.getByRole('button', { name })))
 
 test.each([['Delete', true], ['Cancel', false]])('confirm resolves after %s with %s', async (buttonName, expected) => {
