@@ -2,6 +2,7 @@ import { pickFiles } from '#dev/automation/files.js'
 import {
   browseTo, chooseAddOption, getButton, getDialog, getRow, getRowNames, openTab, selectItems, submitName
 } from '#dev/automation/organize.js'
+import { getResultRows, searchFor } from '#dev/automation/search.js'
 import { pauseAt, tapButton } from '#dev/automation/video.js'
 import { openApp } from '#test/support/chromium/open-app.js'
 import { EPISODE_2, FILMS_DIRECTORY, getCueStartMs, waitForCue } from '#test/support/chromium/video.js'
@@ -29,10 +30,8 @@ test('a video and its subtitles are imported, organized, found and played', asyn
   await getRow(page, EPISODE_2).waitFor()
   expect(await getRowNames(page)).toEqual([EPISODE_2, SUBTITLE_NAME])
 
-  await openTab(page, 'Search')
-  await page.getByRole('searchbox').or(page.getByRole('textbox')).fill('northern')
-  await page.getByText('Name matches').waitFor()
-  await getRow(page, EPISODE_2).tap()
+  await searchFor(page, 'northern')
+  await getResultRows(page, 'name').filter({ hasText: '.mkv' }).tap()
 
   await pauseAt(page, 9000)
   await waitForCue(page, 'Only past the second light. The channel is clear.')

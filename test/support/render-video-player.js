@@ -5,6 +5,7 @@ import { useEffect } from 'react'
 
 import { App } from '#src/app.js'
 import { getViewerPath } from '#src/hooks/route-paths.js'
+import { api } from '#src/store/api.js'
 
 import { importTestFile } from './create-test-library.js'
 import { createTestStore } from './create-test-store.js'
@@ -21,16 +22,22 @@ export const LOAD_EVENT = {
   textTracks: [{ id: 3, name: 'Track 1 - [French]' }]
 }
 
+const hasPendingQuery = store => Object.values(store.getState()[api.reducerPath].queries).some(query => query.status === 'pending')
+
+export const waitForQueries = store => waitFor(() => expect(hasPendingQuery(store)).toBe(false))
+
 function createRecordingEngine () {
   const engine = {
     props: null,
     mountCount: 0,
+    textTrackIds: [],
     emit: (eventName, payload) => act(async () => engine.props[eventName](payload)),
     reportPosition: positionMs => engine.emit('onProgress', { positionMs, durationMs: DURATION_MS })
   }
 
   function MediaView (props) {
     useEffect(() => { engine.props = props })
+    useEffect(() => { engine.textTrackIds.push(props.textTrackId) }, [props.textTrackId])
     useEffect(() => {
       engine.mountCount++
       return () => { engine.props = null }
@@ -53,5 +60,6 @@ export async function renderVideoPlayer ({ files: descriptions, prepare, ...plat
   render(<App store={store} library={library} initialPath={getViewerPath(files[0].id, viewState ?? {})} />)
   await waitFor(() => expect(engine.props).not.toBeNull())
   await engine.emit('onLoad', LOAD_EVENT)
+  await waitForQueries(store)
   return { engine, files, library, platform, store }
 }

@@ -2,8 +2,7 @@
 // The stage keeps its position in the tree in both layouts, so that rotating does not restart the engine.
 
 import { useState } from 'react'
-import { StatusBar, useWindowDimensions } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { StatusBar } from 'react-native'
 
 import { Page } from '#src/components/layout/page.js'
 import { useOverlays } from '#src/components/overlay/use-overlays.js'
@@ -13,7 +12,6 @@ import { useBackHandler } from '#src/hooks/use-back-handler.js'
 import { useControlsVisibility } from '#src/hooks/video/use-controls-visibility.js'
 import { useVideoPlayer } from '#src/hooks/video/use-video-player.js'
 import { useVideoSequence } from '#src/hooks/video/use-video-sequence.js'
-import { sizes, spacing } from '#src/styles/spacing.js'
 
 import { FullScreenControls } from './controls/full-screen-controls.js'
 import { InlineControls } from './controls/inline-controls.js'
@@ -22,19 +20,12 @@ import { VideoHeader } from './controls/video-header.js'
 import { EndCard } from './stage/end-card.js'
 import { GestureLayer } from './stage/gesture-layer.js'
 import { VideoStage } from './stage/video-stage.js'
-import { SIDE_PANEL_WIDTH } from './tracks/side-panel.js'
 import { SubtitlePickerSheet } from './tracks/subtitle-picker-sheet.js'
 import { TrackSheet } from './tracks/track-sheet.js'
 import { TranscriptSection } from './transcript/transcript-section.js'
-
-const DEFAULT_ASPECT_RATIO = 16 / 9
-const MAX_STAGE_FRACTION = 0.45
-// Leaves room for results between the picture and the keyboard.
-const SEARCHING_STAGE_FRACTION = 0.2
+import { useStageLayout } from './use-stage-layout.js'
 
 export function VideoPlayer ({ file, listing, setup, preferences, onPreferencesChange, onOpenVideo, onFailure }) {
-  const windowSize = useWindowDimensions()
-  const insets = useSafeAreaInsets()
   const { present } = useOverlays()
   const player = useVideoPlayer({ file, setup, preferences })
   const sequence = useVideoSequence({ file, listing })
@@ -43,19 +34,15 @@ export function VideoPlayer ({ file, listing, setup, preferences, onPreferencesC
   const [isLocked, setIsLocked] = useState(false)
   const [transcriptQuery, setTranscriptQuery] = useState(null)
 
-  const isLandscape = windowSize.width > windowSize.height
-  const isFullScreen = isLandscape || preferences.isFullScreen || isLocked
   const isSearching = transcriptQuery !== null && Boolean(player.subtitles.cueIndex)
+  const { isLandscape, isFullScreen, aspectRatio, stageSize, sheetHeight } = useStageLayout({
+    videoSize: media?.videoSize ?? file,
+    isFullScreenRequested: preferences.isFullScreen || isLocked,
+    isSearching,
+    isSheetOpen: sheetTab !== null
+  })
   const visibility = useControlsVisibility({ canHide: isFullScreen && Boolean(media) && (isLocked || playback.isPlaying) && !sheetTab })
   const hasOverlayControls = isFullScreen && !isLocked && !sheetTab && (visibility.isVisible || playback.isEnded)
-
-  const { width, height } = media?.videoSize ?? file
-  const aspectRatio = width > 0 && height > 0 ? width / height : DEFAULT_ASPECT_RATIO
-  const maxStageHeight = windowSize.height * (isSearching ? SEARCHING_STAGE_FRACTION : MAX_STAGE_FRACTION)
-  const stageHeight = Math.round(Math.min(windowSize.width / Math.min(aspectRatio, DEFAULT_ASPECT_RATIO), maxStageHeight))
-  // Beside the side panel the picture shrinks instead of being covered.
-  const panelWidth = isLandscape && sheetTab ? SIDE_PANEL_WIDTH + insets.right : 0
-  const stageSize = isFullScreen ? { width: windowSize.width - panelWidth, height: windowSize.height } : { width: windowSize.width, height: stageHeight }
 
   function setFullScreen (isEnabled) {
     visibility.showControls()
@@ -113,12 +100,7 @@ export function VideoPlayer ({ file, listing, setup, preferences, onPreferencesC
       </VideoStage>
       {!isFullScreen && !isSearching && <InlineControls {...controlProps} />}
       {!isFullScreen && <TranscriptSection {...controlProps} query={isSearching ? transcriptQuery : null} onQueryChange={setTranscriptQuery} />}
-      <TrackSheet
-        {...controlProps}
-        tab={sheetTab}
-        isSidePanel={isLandscape}
-        height={windowSize.height - insets.top - sizes.header - stageHeight - spacing.md}
-      />
+      <TrackSheet {...controlProps} tab={sheetTab} isSidePanel={isLandscape} height={sheetHeight} />
     </Page>
   )
 }

@@ -1,6 +1,6 @@
 // Saves the playback position as it advances, so that resuming also works after the process was killed.
 
-import { useEffect } from 'react'
+import { useEffect, useEffectEvent, useRef } from 'react'
 import { useDispatch } from 'react-redux'
 
 import { saveVideoPosition } from '#src/core/player/video-state.js'
@@ -12,32 +12,32 @@ const SAVE_INTERVAL_MS = 5000
 export function useSavedPosition ({ fileId, clock, isPlaying }) {
   const dispatch = useDispatch()
   const library = useLibrary()
+  const hasFailedRef = useRef(false)
 
+  const savePosition = useEffectEvent(async () => {
+    const { positionMs, durationMs } = clock.getSnapshot()
+    if (durationMs === 0) return
+    try {
+      await saveVideoPosition(library, { fileId, positionMs, durationMs })
+    } catch (error) {
+      // A full disk fails every save, and one toast is enough.
+      if (!hasFailedRef.current) dispatch(showErrorToast(error))
+      hasFailedRef.current = true
+    }
+  })
+
+  // While paused, only a seek moves the clock, and each one is saved.
   useEffect(() => {
     let savedPositionMs = clock.getSnapshot().positionMs
-    let hasFailed = false
-
-    async function savePosition () {
-      const { positionMs, durationMs } = clock.getSnapshot()
-      if (durationMs === 0 || hasFailed) return
+    if (!isPlaying) savePosition()
+    return clock.subscribe(() => {
+      const { positionMs } = clock.getSnapshot()
+      if (isPlaying && Math.abs(positionMs - savedPositionMs) < SAVE_INTERVAL_MS) return
       savedPositionMs = positionMs
-      try {
-        await saveVideoPosition(library, { fileId, positionMs, durationMs })
-      } catch (error) {
-        // One toast is enough when the disk is full.
-        hasFailed = true
-        dispatch(showErrorToast(error))
-      }
-    }
-
-    // While paused, only a seek moves the clock, and each one is saved.
-    const unsubscribe = clock.subscribe(() => {
-      if (!isPlaying || Math.abs(clock.getSnapshot().positionMs - savedPositionMs) >= SAVE_INTERVAL_MS) savePosition()
+      savePosition()
     })
-    return () => {
-      unsubscribe()
-      // The file's row shows the progress.
-      savePosition().then(() => library.events.emit('itemsChanged'))
-    }
-  }, [clock, dispatch, fileId, isPlaying, library])
+  }, [clock, isPlaying])
+
+  // The file's row shows the progress.
+  useEffect(() => () => { savePosition().then(() => library.events.emit('itemsChanged')) }, [library])
 }

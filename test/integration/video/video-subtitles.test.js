@@ -119,8 +119,7 @@ describe('an ASS file', () => {
     await pressButton(/^Subtitles:/)
     await pressButton('Off')
     await reportScriptTrack(engine)
-    expect(engine.props.textTrackId).toBe(4)
-    await waitFor(() => expect(engine.props.textTrackId).toBe(-1))
+    await waitFor(() => expect(engine.textTrackIds).toEqual([-1, 4, -1]))
   })
 
   test('with CJK text is drawn by the app on iOS', async () => {

@@ -24,7 +24,7 @@ function getDisabledReason ({ subtitleTrack, subtitle }, { error }) {
 function StepperRow ({ label, value, min, max, step, formatValue, isDisabled, onChange }) {
   return (
     <>
-      <Row label={label} color={isDisabled ? 'textTertiary' : 'text'}>
+      <Row label={label} color={isDisabled ? 'textTertiary' : 'text'} style={styles.stepperRow}>
         <Stepper
           label={label.toLowerCase()}
           value={formatValue(value)}
@@ -72,5 +72,6 @@ export function SubtitleAdjustments ({ tracks, subtitles, onChooseEncoding }) {
 }
 
 const styles = StyleSheet.create({
+  stepperRow: { paddingVertical: 6 },
   reason: { paddingHorizontal: spacing.page, paddingTop: spacing.md, paddingBottom: spacing.xs }
 })

@@ -2,24 +2,18 @@
 
 import { Text } from '#src/components/common/text.js'
 import { Touchable } from '#src/components/common/touchable.js'
+import { HighlightedText } from '#src/components/search/highlighted-text.js'
 import { formatDuration } from '#src/core/formats/format-values.js'
 import { findMatchRanges } from '#src/core/search/find-match-ranges.js'
 import { usePlaybackClock } from '#src/hooks/use-playback-clock.js'
 import { createStyles } from '#src/styles/create-styles.js'
 import { spacing } from '#src/styles/spacing.js'
 
-function renderMatches (text, query) {
-  const ranges = findMatchRanges(text, query)
-  return [
-    ...ranges.flatMap(({ start, end }, index) => [text.slice(ranges[index - 1]?.end ?? 0, start), <Text key={start} isBold color='accent'>{text.slice(start, end)}</Text>]),
-    text.slice(ranges.at(-1)?.end ?? 0)
-  ]
-}
-
 export function TranscriptLine ({ line, query, cueClock, delayMs, onPress }) {
   const styles = useStyles()
   const isCurrent = usePlaybackClock(cueClock, ({ positionMs }) => line.startMs <= positionMs && positionMs < line.untilMs)
   const timeLabel = formatDuration(Math.max(0, line.startMs + delayMs))
+  const excerpt = { text: line.text, ranges: query ? findMatchRanges(line.text, query) : [] }
 
   return (
     <Touchable
@@ -31,7 +25,7 @@ export function TranscriptLine ({ line, query, cueClock, delayMs, onPress }) {
       style={[styles.line, isCurrent && styles.currentLine]}
     >
       <Text variant='meta' color={isCurrent ? 'accent' : 'textTertiary'} style={styles.time}>{timeLabel}</Text>
-      <Text variant='reading' color={isCurrent ? 'text' : 'textSecondary'} style={styles.text}>{query ? renderMatches(line.text, query) : line.text}</Text>
+      <HighlightedText excerpt={excerpt} variant='reading' color={isCurrent ? 'text' : 'textSecondary'} style={styles.text} />
     </Touchable>
   )
 }

@@ -53,7 +53,7 @@ export function TranscriptList ({ lines, query, cueClock, delayMs, onSelect }) {
       keyboardDismissMode={query ? 'on-drag' : 'none'}
       maintainVisibleContentPosition={{ disabled: true }}
       onLoad={() => setIsListReady(true)}
-      onScrollBeginDrag={suspendFollowing}
+      onTouchMove={suspendFollowing}
       onScrollEndDrag={suspendFollowing}
     />
   )
