@@ -8,7 +8,7 @@ const escapePattern = text => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')
 const matchRowLabel = name => new RegExp(`^${escapePattern(name)}(,|$)`)
 
 /** `scope` is a page or a locator. */
-export const getRow = (scope, name, role = 'button') => scope.getByRole(role, { name: matchRowLabel(name) })
+export const getRow = (scope, name) => scope.getByRole('button', { name: matchRowLabel(name) })
 export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true })
 export const getDialog = page => page.getByRole('dialog')
 
@@ -38,9 +38,11 @@ export async function submitName (page, name) {
   await field.press('Enter')
 }
 
+// The trial tap waits until the row has stopped moving and nothing covers it.
 export async function selectItems (page, [firstName, ...otherNames]) {
+  await getRow(page, firstName).tap({ trial: true })
   await longPress(getRow(page, firstName))
-  for (const name of otherNames) await getRow(page, name, 'checkbox').tap()
+  for (const name of otherNames) await getRow(page, name).tap()
 }
 
 /** The names of the mounted rows, from top to bottom. A virtualized list does not keep them in document order. */

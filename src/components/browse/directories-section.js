@@ -9,7 +9,6 @@ import { FramedSection } from '#src/components/common/framed-section.js'
 import { Row } from '#src/components/common/row.js'
 import { getDirectoryIcon } from '#src/components/file/directory-icons.js'
 import { DirectoryRow } from '#src/components/file/directory-row.js'
-import { getSelectionRoleProps } from '#src/components/file/selection/selection-role.js'
 import { useItemProps } from '#src/components/file/use-item-props.js'
 import { ROOT_DIRECTORY_ID, VAULT_DIRECTORY_ID } from '#src/core/library/system-directories.js'
 import { getDirectoryPath, VAULT_PATH } from '#src/hooks/route-paths.js'
@@ -31,7 +30,7 @@ export function DirectoriesSection ({ directories, isTruncated, selection }) {
         isDisabled={selection.isSelecting && directory.isSystem}
         onPress={onPress}
         onLongPress={onLongPress}
-        {...getSelectionRoleProps({ isSelecting, isSelected })}
+        aria-selected={isSelected}
       >
         {isSelecting && <Checkbox isChecked={isSelected} />}
       </DirectoryRow>

@@ -16,7 +16,6 @@ import { createStyles } from '#src/styles/create-styles.js'
 import { sizes, spacing } from '#src/styles/spacing.js'
 
 import { ItemThumbnail } from './item-thumbnail.js'
-import { getSelectionRoleProps } from './selection/selection-role.js'
 
 // The buttons are siblings of the row's own target, because a screen reader cannot reach a control inside another.
 export function ItemRow ({ item, detail, isSelecting, isSelected, hasDivider = true, trailing, onPress, onLongPress, onShowMenu }) {
@@ -32,7 +31,7 @@ export function ItemRow ({ item, detail, isSelecting, isSelected, hasDivider = t
         onPress={onPress}
         onLongPress={onLongPress}
         style={[styles.target, buttonCount > 0 && { paddingRight: buttonCount * sizes.touchTarget + spacing.xs }, isSelected && styles.selected]}
-        {...getSelectionRoleProps({ isSelecting, isSelected })}
+        aria-selected={isSelected}
       >
         <ItemThumbnail item={item} />
         <View style={styles.labels}>

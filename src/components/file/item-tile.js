@@ -16,7 +16,6 @@ import { spacing } from '#src/styles/spacing.js'
 import { TILE_GAP } from './grid-layout.js'
 import { describeSize } from './item-details.js'
 import { ItemThumbnail } from './item-thumbnail.js'
-import { getSelectionRoleProps } from './selection/selection-role.js'
 
 export function ItemTile ({ item, size, isSelecting, isSelected, onPress, onLongPress, onShowMenu }) {
   const styles = useStyles()
@@ -25,7 +24,7 @@ export function ItemTile ({ item, size, isSelecting, isSelected, onPress, onLong
 
   return (
     <View testID='item-tile' style={[styles.tile, { width: size }]}>
-      <Touchable label={`${item.name}, ${detail}`} onPress={onPress} onLongPress={onLongPress} {...getSelectionRoleProps({ isSelecting, isSelected })}>
+      <Touchable label={`${item.name}, ${detail}`} onPress={onPress} onLongPress={onLongPress} aria-selected={isSelected}>
         <View style={styles.picture}>
           <ItemThumbnail item={item} size={size} />
           {isSelected && <View style={styles.outline} />}
