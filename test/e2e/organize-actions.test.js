@@ -128,7 +128,7 @@ test('denied photo access is explained, with a button that opens the system sett
   const { page } = await openApp()
   await page.evaluate(() => {
     window.sheaf.controls.setHasPhotoPermission(false)
-    window.settingsOpened = new Promise(resolve => { window.sheaf.platform.deviceInfo.openSettings = async () => resolve(true) })
+    window.settingsOpened = new Promise(resolve => { window.sheaf.platform.deviceInfo.openSettings = () => Promise.resolve(resolve(true)) })
   })
   await chooseAddOption(page, 'Import photos')
   await getButton(page, 'Open Settings').tap()

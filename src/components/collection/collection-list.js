@@ -1,9 +1,8 @@
 // A collection's files in their manual order, with a drag handle on each row.
 
-import GripVertical from 'lucide-react-native/icons/grip-vertical'
-import ReorderableList, { useReorderableDrag } from 'react-native-reorderable-list'
+import ReorderableList from 'react-native-reorderable-list'
 
-import { IconButton } from '#src/components/common/icon-button.js'
+import { DragHandle } from '#src/components/common/drag-handle.js'
 import { describeItem } from '#src/components/file/item-details.js'
 import { ItemRow } from '#src/components/file/item-row.js'
 import { useItemProps } from '#src/components/file/use-item-props.js'
@@ -13,7 +12,6 @@ import { useStartOfToday } from '#src/hooks/use-start-of-today.js'
 
 // Screen heights of mounted rows. Each row has animated reactions, so the default of 21 is too costly.
 const WINDOW_SIZE = 5
-const ACTIVATE_ACTIONS = [{ name: 'activate' }]
 
 export function CollectionList ({ listing, query: { items, loadNextPage }, selection, fileActions }) {
   const getItemProps = useItemProps({ listing, selection })
@@ -43,22 +41,6 @@ export function CollectionList ({ listing, query: { items, loadNextPage }, selec
       onScrollEndDrag={onScroll}
       onMomentumScrollEnd={onScroll}
       {...scrollProps}
-    />
-  )
-}
-
-// A screen reader cannot drag, so its double tap opens the position menu.
-function DragHandle ({ label, onActivate }) {
-  const startDrag = useReorderableDrag()
-  return (
-    <IconButton
-      icon={GripVertical}
-      size={20}
-      color='textTertiary'
-      label={label}
-      onPressIn={startDrag}
-      accessibilityActions={ACTIVATE_ACTIONS}
-      onAccessibilityAction={onActivate}
     />
   )
 }

@@ -21,9 +21,9 @@ export function queryDatabase (page, sql, params = []) {
 }
 
 export function executeStatements (page, statements) {
-  return page.evaluate(async statements => {
-    await window.sheaf.library.database.executeBatch(statements)
-    window.sheaf.library.events.emit('itemsChanged')
+  return page.evaluate(statements => {
+    const { database, events } = window.sheaf.library
+    return database.executeBatch(statements).then(() => events.emit('itemsChanged'))
   }, statements)
 }
 
