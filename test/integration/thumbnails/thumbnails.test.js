@@ -1,3 +1,4 @@
+import { createWav } from '#dev/automation/create-wav.js'
 import { deleteItems } from '#src/core/library/delete-items.js'
 import { getFile } from '#src/core/library/get-items.js'
 import { moveItems } from '#src/core/library/move-items.js'
@@ -6,7 +7,7 @@ import { ensureThumbnail } from '#src/core/thumbnails/ensure-thumbnail.js'
 import { clearThumbnailCache, getThumbnailCacheSize } from '#src/core/thumbnails/thumbnail-cache.js'
 import { createImageLibrary } from '#test/support/create-image-library.js'
 import { importTestFile } from '#test/support/create-test-library.js'
-import { concatBytes, createJpegHeader, createJpegTags, createTiff, encodeAscii } from '#test/support/image-fixtures.js'
+import { createJpegHeader, createJpegTags, createTiff } from '#test/support/image-fixtures.js'
 
 const JPEG = createJpegHeader({ width: 1800, height: 1200 })
 const RAW_FILE = createTiff([{ 256: 6000, 257: 4000, 274: 6, ...createJpegTags(JPEG) }])
@@ -18,20 +19,6 @@ const ensure = file => ensureThumbnail(library, { fileId: file.id })
 const toSelection = file => ({ fileIds: [file.id], directoryIds: [] })
 const listContentPaths = () => library.fileSystem.listFilePaths().filter(path => !path.endsWith('/space-reserve'))
 const listPathsOutsideVault = () => listContentPaths().filter(path => !path.includes('/vault/'))
-
-// One second of 8 kHz mono, with an ID3 chunk when there is a cover.
-function createWav (cover) {
-  const toUint32 = value => new Uint8Array(Uint32Array.of(value).buffer)
-  const createChunk = (id, body) => concatBytes(encodeAscii(id), toUint32(body.length), body, new Uint8Array(body.length % 2))
-  const picture = cover && concatBytes(encodeAscii('\0image/jpeg\0\x03\0'), cover)
-  const frame = cover && concatBytes(encodeAscii('APIC'), [0, 0, 0, picture.length, 0, 0], picture)
-  return createChunk('RIFF', concatBytes(
-    encodeAscii('WAVE'),
-    createChunk('fmt ', concatBytes([1, 0, 1, 0], toUint32(8000), toUint32(8000), [1, 0, 8, 0])),
-    createChunk('data', new Uint8Array(8000)),
-    cover ? createChunk('id3 ', concatBytes(encodeAscii('ID3'), [3, 0, 0, 0, 0, 0, frame.length], frame)) : []
-  ))
-}
 
 function interruptThumbnailer (operation) {
   const renderThumbnail = createThumbnail.getMockImplementation()
@@ -98,7 +85,7 @@ test('uses the embedded preview of a RAW file and stores the upright sensor size
 })
 
 test('uses the cover art of an audio file without storing its dimensions', async () => {
-  const file = await importTestFile(library, { name: 'song.wav', content: createWav(JPEG) })
+  const file = await importTestFile(library, { name: 'song.wav', content: createWav({ pictureBytes: JPEG }) })
   expect(await ensure(file)).toMatchObject({ thumbnailState: 'ready', width: null })
   expect(library.fileSystem.getBytes(library.paths.getThumbnailPath(file))).toEqual(JPEG)
 })

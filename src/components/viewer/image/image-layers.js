@@ -1,9 +1,11 @@
 // An image at three resolutions: its thumbnail while it loads, the fitted size, and full detail once it is zoomed.
 
 import { useState } from 'react'
-import { PixelRatio, StyleSheet } from 'react-native'
+import { PixelRatio, StyleSheet, View } from 'react-native'
 
+import { Icon } from '#src/components/common/icon.js'
 import { Skeleton } from '#src/components/common/skeleton.js'
+import { TYPE_GROUP_ICONS } from '#src/components/file/type-icons.js'
 import { getLongSide } from '#src/core/formats/image-size.js'
 import { MAX_DISPLAY_SIZE_PX } from '#src/core/images/display-image.js'
 import { usePlatform } from '#src/hooks/use-platform.js'
@@ -38,6 +40,7 @@ export function ImageLayers ({ file, path, thumbnailPath, imageSize, fittedSize,
   return (
     <>
       {!isLoaded && <Skeleton style={StyleSheet.absoluteFill} />}
+      {!isLoaded && <View style={styles.centered}><Icon icon={TYPE_GROUP_ICONS.image} size={42} strokeWidth={1} color='textTertiary' /></View>}
       {!isLoaded && thumbnailPath && <ImageView path={thumbnailPath} isVault={isVault} style={StyleSheet.absoluteFill} />}
       {isLoaded && TRANSPARENT_FORMATS.includes(file.format) && <Checkerboard />}
       {path && (
@@ -49,5 +52,6 @@ export function ImageLayers ({ file, path, thumbnailPath, imageSize, fittedSize,
 }
 
 const styles = StyleSheet.create({
+  centered: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   hidden: { opacity: 0 }
 })
