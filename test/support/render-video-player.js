@@ -24,7 +24,7 @@ export const LOAD_EVENT = {
 
 const hasPendingQuery = store => Object.values(store.getState()[api.reducerPath].queries).some(query => query.status === 'pending')
 
-export const waitForQueries = store => waitFor(() => expect(hasPendingQuery(store)).toBe(false))
+const waitForQueries = store => waitFor(() => expect(hasPendingQuery(store)).toBe(false))
 
 function createRecordingEngine () {
   const engine = {

@@ -11,6 +11,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IconButton } from '#src/components/common/icon-button.js'
 import { PlayButton } from '#src/components/player/play-button.js'
 import { Timeline } from '#src/components/player/timeline.js'
+import { createStyles } from '#src/styles/create-styles.js'
+import { applyOpacity } from '#src/styles/palette.js'
 import { sizes, spacing } from '#src/styles/spacing.js'
 
 import { OptionButton } from './option-button.js'
@@ -24,6 +26,7 @@ export const FULL_SCREEN_FOOTER_HEIGHT = 2 * sizes.touchTarget
 const formatResolution = ({ width, height }) => `${Math.max(Math.min(width, height), Math.round(Math.max(width, height) * 9 / 16))}p`
 
 export function FullScreenControls ({ player, preferences, actions, summary, visibility }) {
+  const styles = useStyles()
   const insets = useSafeAreaInsets()
   const isWide = useWindowDimensions().width >= sizes.wideLayout
   const { file, media, playback } = player
@@ -43,11 +46,11 @@ export function FullScreenControls ({ player, preferences, actions, summary, vis
           <SkipButton isOverPicture isForward onSkip={skipBy} />
         </View>
       )}
-      <VideoHeader player={player} preferences={preferences} actions={actions} subtitle={subtitle}>
+      <VideoHeader player={player} preferences={preferences} actions={actions} subtitle={subtitle} style={styles.bar}>
         {preferences.isFullScreen && <IconButton icon={Minimize} size={20} label='Exit full screen' onPress={() => setFullScreen(false)} />}
         <IconButton icon={LockOpen} size={20} label='Lock controls' onPress={() => setLocked(true)} />
       </VideoHeader>
-      <View>
+      <View style={styles.bar}>
         <Timeline clock={clock} onSeek={seekTo} onScrubbingChange={setPinned} style={styles.timeline} />
         <View style={[styles.options, isWide && styles.wideOptions]}>
           <TrackButtons player={player} preferences={preferences} actions={actions} />
@@ -68,11 +71,13 @@ export function FullScreenControls ({ player, preferences, actions, summary, vis
 }
 
 // `box-none` lets touches between the controls reach the gesture layer.
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   layer: { ...StyleSheet.absoluteFill, justifyContent: 'space-between', pointerEvents: 'box-none' },
   transport: { ...StyleSheet.absoluteFill, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 56, pointerEvents: 'box-none' },
+  // On Android, Gesture Handler passes a touch through a view without a background, which would also hide the controls.
+  bar: { backgroundColor: applyOpacity(colors.surface, 0.01) },
   timeline: { paddingHorizontal: spacing.page },
   options: { flexDirection: 'row', paddingHorizontal: spacing.sm },
   wideOptions: { gap: spacing.sm },
   spacer: { flex: 1 }
-})
+}))

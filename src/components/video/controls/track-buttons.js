@@ -12,8 +12,8 @@ import { OptionButton } from './option-button.js'
 export function TrackButtons ({ player, preferences, actions }) {
   const { media, tracks, subtitles } = player
   const subtitleTrack = subtitles.error || !media ? null : tracks.subtitleTrack
-  const subtitleValue = media ? subtitleTrack?.shortLabel ?? 'Off' : ''
-  const audioValue = media ? tracks.audioTrack?.shortLabel ?? 'None' : ''
+  const subtitleValue = subtitleTrack?.shortLabel ?? 'Off'
+  const audioValue = tracks.audioTrack?.shortLabel ?? 'None'
   const rateValue = formatRate(preferences.rate)
 
   return (
@@ -22,16 +22,16 @@ export function TrackButtons ({ player, preferences, actions }) {
         canShrink
         icon={subtitleTrack || !media ? Captions : CaptionsOff}
         color={subtitleTrack ? 'accent' : 'text'}
-        value={subtitleValue}
-        label={`Subtitles: ${subtitleValue || 'loading'}`}
+        value={media ? subtitleValue : 'Subtitles'}
+        label={`Subtitles: ${media ? subtitleValue : 'loading'}`}
         isDisabled={!media}
         onPress={() => actions.openSheet('subtitles')}
       />
       <OptionButton
         canShrink
         icon={AudioLines}
-        value={audioValue}
-        label={`Audio: ${audioValue || 'loading'}`}
+        value={media ? audioValue : 'Audio'}
+        label={`Audio: ${media ? audioValue : 'loading'}`}
         isDisabled={!media}
         onPress={() => actions.openSheet('audio')}
       />

@@ -6,7 +6,7 @@ import Scan from 'lucide-react-native/icons/scan'
 import { ViewerHeader } from '#src/components/viewer/viewer-header.js'
 import { splitExtension } from '#src/core/library/names.js'
 
-export function VideoHeader ({ player, preferences, actions, subtitle, children }) {
+export function VideoHeader ({ player, preferences, actions, subtitle, style, children }) {
   const extraOptions = [
     { label: preferences.fitMode === 'fill' ? 'Fit to screen' : 'Fill screen', icon: Scan, onSelect: actions.toggleFitMode },
     { label: 'Lock controls', icon: Lock, onSelect: () => actions.setLocked(true) }
@@ -19,6 +19,7 @@ export function VideoHeader ({ player, preferences, actions, subtitle, children 
       actions={children}
       extraOptions={extraOptions}
       hasDivider={false}
+      style={style}
     />
   )
 }

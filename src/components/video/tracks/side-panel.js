@@ -1,15 +1,17 @@
 // A sheet that slides in from the right, for landscape, where a bottom sheet would cover the picture.
 
+import X from 'lucide-react-native/icons/x'
 import { ScrollView, View } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { IconButton } from '#src/components/common/icon-button.js'
 import { OverlayLayer } from '#src/components/overlay/overlay-layer.js'
 import { createStyles } from '#src/styles/create-styles.js'
 import { slideTiming } from '#src/styles/motion.js'
 import { sizes, spacing } from '#src/styles/spacing.js'
 
-export const SIDE_PANEL_WIDTH = 340
+export const SIDE_PANEL_WIDTH = 360
 
 function Panel ({ progress, isOpen, onClose, label, header, children }) {
   const styles = useStyles()
@@ -25,7 +27,10 @@ function Panel ({ progress, isOpen, onClose, label, header, children }) {
       onAccessibilityEscape={onClose}
       style={[styles.panel, { width, paddingTop: insets.top + spacing.md, paddingRight: insets.right }, slideStyle]}
     >
-      <View>{header}</View>
+      <View style={styles.header}>
+        {header}
+        <IconButton icon={X} size={20} label='Close' onPress={onClose} style={styles.close} />
+      </View>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={{ paddingBottom: insets.bottom }}>{children}</ScrollView>
     </Animated.View>
   )
@@ -40,5 +45,7 @@ export function SidePanel ({ isOpen, onClose, hasScrim, ...panelProps }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  panel: { position: 'absolute', top: 0, right: 0, bottom: 0, borderLeftWidth: sizes.line, borderColor: colors.border, backgroundColor: colors.surfaceRaised }
+  panel: { position: 'absolute', top: 0, right: 0, bottom: 0, borderLeftWidth: sizes.line, borderColor: colors.border, backgroundColor: colors.surfaceRaised },
+  header: { flexDirection: 'row', alignItems: 'flex-start' },
+  close: { marginLeft: -spacing.md, marginRight: spacing.xs }
 }))
