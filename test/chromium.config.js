@@ -6,7 +6,8 @@ module.exports = {
   testEnvironment: 'node',
   globalSetup: '<rootDir>/test/support/chromium/global-setup.js',
   globalTeardown: '<rootDir>/test/support/chromium/global-teardown.js',
-  transform: { '\\.m?js$': 'babel-jest' },
+  // Not the app's Babel preset: it rewrites async functions to call helpers that do not exist inside page.evaluate.
+  transform: { '\\.m?js$': ['babel-jest', { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] }] },
   maxWorkers: '50%',
   testTimeout: 180_000
 }
