@@ -11,7 +11,7 @@ import { spacing } from '#src/styles/spacing.js'
 const SKELETON_WIDTHS = ['58%', '74%', '46%', '66%']
 
 function describeAbsence ({ tracks, subtitles }) {
-  if (subtitles.error) return { title: 'Can’t read the file', message: subtitles.error.userMessage }
+  if (subtitles.error) return { title: 'Unreadable subtitles', message: subtitles.error.userMessage }
   if (tracks.subtitleTrack) return { title: 'No transcript', message: 'Built-in subtitles have no transcript. A subtitle file lets you read along and search.' }
   if (tracks.subtitleTracks.length > 0) return { title: 'Subtitles are off', message: 'Choose a subtitle file to read along and search.' }
   return { title: 'No subtitles', message: 'Load a subtitle file to read along, search the dialogue and jump to a line.' }
