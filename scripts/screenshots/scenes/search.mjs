@@ -1,6 +1,7 @@
 // The Search tab in each of its states.
 
 import { seedFiles } from '#dev/automation/files.js'
+import { chooseOption, getButton } from '#dev/automation/organize.js'
 import { searchFor, waitUntilIndexed } from '#dev/automation/search.js'
 
 const LONG_NAMES = [
@@ -16,8 +17,8 @@ async function showResults (page, query) {
 }
 
 async function chooseFilter (page, filterName, optionLabel) {
-  await page.getByRole('button', { name: `Filter by ${filterName}` }).click()
-  await page.getByLabel(optionLabel, { exact: true }).click()
+  await getButton(page, `Filter by ${filterName}`).tap()
+  await chooseOption(page, optionLabel)
 }
 
 // Replaces the database's answer to every search.
@@ -47,7 +48,7 @@ export const scenes = [
     name: 'type-filter',
     async arrange (page) {
       await showResults(page, 'quarter')
-      await page.getByRole('button', { name: 'Filter by type' }).click()
+      await getButton(page, 'Filter by type').tap()
     }
   },
   {

@@ -2,7 +2,7 @@
 
 import { CHUNK_ID_STRIDE } from '#src/core/database/schema/search.js'
 
-import { buildMatchExpression } from './parse-query.js'
+import { buildMatchExpression, toWholeWords } from './parse-query.js'
 import { queryRowIds } from './result-pages.js'
 
 const getFileRowId = chunkId => Math.floor(chunkId / CHUNK_ID_STRIDE)
@@ -19,7 +19,7 @@ function findFirstChunkIds (library, rowIds, terms) {
   )
 }
 
-// Prefers a chunk with every term, and then one with the longest term, which tends to be the rarest.
+// Prefers a chunk with every term, as whole words if possible, and then one with the longest term, which tends to be the rarest.
 async function findChunkIds (library, rowIds, terms) {
   const chunkIds = new Map(rowIds.map(rowId => [rowId, rowId * CHUNK_ID_STRIDE]))
   let remainingRowIds = await queryRowIds(
@@ -28,7 +28,7 @@ async function findChunkIds (library, rowIds, terms) {
     [JSON.stringify(rowIds)]
   )
   const longestTerm = terms.reduce((longest, term) => term.text.length > longest.text.length ? term : longest)
-  for (const requiredTerms of terms.length > 1 ? [terms, [longestTerm]] : [terms]) {
+  for (const requiredTerms of [toWholeWords(terms), terms, ...terms.length > 1 ? [[longestTerm]] : []]) {
     if (remainingRowIds.length === 0) break
     const foundChunkIds = await findFirstChunkIds(library, remainingRowIds, requiredTerms)
     for (const chunkId of foundChunkIds) chunkIds.set(getFileRowId(chunkId), chunkId)

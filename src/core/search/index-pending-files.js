@@ -4,7 +4,7 @@ import { toFile } from '#src/core/library/records.js'
 
 import { buildAttemptTransaction, buildStateTransaction, generateEntryTransactions } from './index-statements.js'
 
-export const INDEX_BATCH_SIZE = 20
+const INDEX_BATCH_SIZE = 20
 const MAX_TEXT_BYTES = 2 * 1024 * 1024
 // An attempt stays on record when the app dies during it. Once may be the user closing the app; twice is the file.
 const MAX_ATTEMPT_COUNT = 2
@@ -34,10 +34,11 @@ async function indexFile (library, row, signal) {
 
 /** Returns the number of files in the batch: 0 when none is pending. An aborted signal stops it after the current file. */
 export async function indexPendingFiles (library, { signal } = {}) {
+  // In import order, new rows are appended, which keeps the tables' pages full.
   const rows = await library.database.query(
     `SELECT files.*, coalesce(attempt_count, 0) AS attempt_count
      FROM non_vault_files AS files LEFT JOIN search_attempts ON file_row_id = row_id
-     WHERE index_state = 'pending' ORDER BY row_id DESC LIMIT ?`,
+     WHERE index_state = 'pending' ORDER BY row_id LIMIT ?`,
     [INDEX_BATCH_SIZE]
   )
   for (const row of rows) {

@@ -17,6 +17,8 @@ export function parseQuery (query) {
   }))
 }
 
+export const toWholeWords = terms => terms.map(term => ({ ...term, isPrefix: false }))
+
 // Tokens hold only letters, digits and marks, so none can close its quotes.
 function listPhrases ({ text, isPrefix }) {
   const ngrams = isUnspacedWord(text) ? listNgrams(text) : []

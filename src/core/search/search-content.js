@@ -1,23 +1,27 @@
-// Finds files by their text, newest first, each with a snippet and the position of its hit.
+// Finds files by their text, each with a snippet and the position of its hit. Whole-word matches lead; the newest come first.
 
 import { IS_SUBTITLE_SQL } from '#src/core/subtitles/find-related-files.js'
 import { findVideoForSubtitle } from '#src/core/subtitles/find-video-for-subtitle.js'
 
 import { buildSnippet } from './build-snippet.js'
 import { findHitChunks } from './find-hit-chunks.js'
-import { buildMatchExpression, parseQuery } from './parse-query.js'
+import { buildMatchExpression, parseQuery, toWholeWords } from './parse-query.js'
 import { getRowIdLimit, queryRowIds, readResultPage, readResultsByFileId } from './result-pages.js'
 import { buildFilterCondition } from './search-filters.js'
 
 async function findRowIds (library, { terms, filters, limit }) {
   // A video's text is in its subtitle files.
   const filter = await buildFilterCondition(library, filters, filters.typeGroup === 'video' ? IS_SUBTITLE_SQL : undefined)
-  return queryRowIds(
+  const findMatches = matchTerms => queryRowIds(
     library,
     `SELECT row_id FROM search_text_index CROSS JOIN non_vault_files AS files ON row_id = search_text_index.rowid
      WHERE search_text_index MATCH ? AND ${filter.sql} ORDER BY search_text_index.rowid DESC LIMIT ?`,
-    [buildMatchExpression(terms), ...filter.params, limit]
+    [buildMatchExpression(matchTerms), ...filter.params, limit]
   )
+  // FTS5 reads a whole word's matches lazily, but merges all those of a long prefix up front. A common word never gets that far.
+  const wholeWordRowIds = await findMatches(toWholeWords(terms))
+  if (wholeWordRowIds.length === limit) return wholeWordRowIds
+  return [...new Set([...wholeWordRowIds, ...await findMatches(terms)])].slice(0, limit)
 }
 
 // A hit in a subtitle file becomes a hit in its video. Without a video, the file opens as text, where a time means nothing.

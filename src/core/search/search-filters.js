@@ -12,11 +12,8 @@ export const DATE_RANGES = [
   { id: 'older', label: 'Over a year ago', minAgeDays: 365 }
 ]
 
-/**
- * filters is { typeGroup?, directoryId?, dateRangeId? }. typeCondition widens the type filter.
- * Each unary plus keeps the planner on the index that orders the results.
- */
-export async function buildFilterCondition (library, { typeGroup, directoryId, dateRangeId }, typeCondition = '0') {
+/** filters is { typeGroup?, directoryId?, dateRangeId? }. The SQL condition extraTypes widens the type filter. */
+export async function buildFilterCondition (library, { typeGroup, directoryId, dateRangeId }, extraTypes) {
   const conditions = ['1']
   const params = []
   function addCondition (sql, ...values) {
@@ -24,13 +21,13 @@ export async function buildFilterCondition (library, { typeGroup, directoryId, d
     params.push(...values)
   }
 
-  if (typeGroup) addCondition(`(+type_group = ? OR ${typeCondition})`, typeGroup)
+  if (typeGroup) addCondition(extraTypes ? `(type_group = ? OR ${extraTypes})` : 'type_group = ?', typeGroup)
   if (directoryId) {
     const subtree = await describeSource(library, { type: 'subtree', directoryId })
-    addCondition(`+${subtree.where}`, ...subtree.params)
+    addCondition(subtree.where, ...subtree.params)
   }
   const dateRange = DATE_RANGES.find(({ id }) => id === dateRangeId)
-  if (dateRange?.maxAgeDays) addCondition('+created_at >= ?', library.getTime() - dateRange.maxAgeDays * DAY_MS)
-  if (dateRange?.minAgeDays) addCondition('+created_at < ?', library.getTime() - dateRange.minAgeDays * DAY_MS)
+  if (dateRange?.maxAgeDays) addCondition('created_at >= ?', library.getTime() - dateRange.maxAgeDays * DAY_MS)
+  if (dateRange?.minAgeDays) addCondition('created_at < ?', library.getTime() - dateRange.minAgeDays * DAY_MS)
   return { sql: conditions.join(' AND '), params }
 }

@@ -14,9 +14,10 @@ async function findRowIds (library, { query, filters, terms, limit }) {
   const filter = await buildFilterCondition(library, filters)
   const leadingKey = buildLeadingKey(query)
   const leadingRange = [leadingKey, leadingKey + (terms.at(-1).isPrefix ? MAX_CODE_POINT : AFTER_SEPARATORS)]
+  // The unary plus keeps the planner on the index of name_tokens, whatever the filters.
   const leadingRowIds = await queryRowIds(
     library,
-    `SELECT row_id FROM non_vault_files AS files WHERE name_tokens BETWEEN ? AND ? AND ${filter.sql} ORDER BY name_tokens LIMIT ?`,
+    `SELECT row_id FROM non_vault_files AS files WHERE name_tokens BETWEEN ? AND ? AND +(${filter.sql}) ORDER BY name_tokens LIMIT ?`,
     [...leadingRange, ...filter.params, limit]
   )
   if (leadingRowIds.length === limit) return leadingRowIds

@@ -1,5 +1,6 @@
 // Keeps the index up to date while the app is in the foreground.
 
+import { eraseDeletedTokens } from './erase-deleted-tokens.js'
 import { indexPendingFiles } from './index-pending-files.js'
 
 // Leaves the JavaScript thread and the database idle between batches.
@@ -19,6 +20,7 @@ export function startIndexer (library, { onBatchIndexed, onError }) {
   async function runBatch () {
     hasWork = false
     try {
+      await eraseDeletedTokens(library)
       if (await indexPendingFiles(library, { signal: abortController.signal }) > 0) {
         hasWork = true
         onBatchIndexed()

@@ -36,6 +36,11 @@ test.each([
   expect((await findFirstResult({ 'a.txt': content }, query)).result).toBeUndefined()
 })
 
+test('ranks whole words before longer words, and newer files first', async () => {
+  const { library } = await createIndexedLibrary({ 'a.txt': 'quarter', 'b.txt': 'quarterly', 'c.txt': 'quarter' })
+  expect(await listContentMatches(library, 'quarter')).toEqual(['c.txt', 'a.txt', 'b.txt'])
+})
+
 test('gives the line of a hit deep in a large file', async () => {
   const { result } = await findFirstResult({ 'a.log': `${buildFillerLines(9000)}disk failure\n${buildFillerLines(500)}` }, 'failure')
   expect(result).toMatchObject({ position: { line: 9001 }, snippet: { text: 'disk failure' } })

@@ -1,0 +1,47 @@
+import { deleteItems } from '#src/core/library/delete-items.js'
+import { eraseDeletedTokens } from '#src/core/search/erase-deleted-tokens.js'
+import { importTestFile } from '#test/support/create-test-library.js'
+import { createIndexedLibrary, indexAllFiles, listContentMatches } from '#test/support/search-helpers.js'
+
+const buildDistinctWords = (wordCount, suffix) => Array.from({ length: wordCount }, (_, index) => `${index.toString(36)}${suffix}`).join(' ')
+
+let library
+let files
+beforeEach(async () => {
+  ({ library, files } = await createIndexedLibrary({
+    // More tokens than secure-delete takes.
+    'large.txt': `${buildDistinctWords(2000, 'aaaaaaaa')} zyzzyva`,
+    'small.txt': 'quixotic',
+    'kept.txt': 'harbour'
+  }))
+})
+
+const deleteFile = file => deleteItems(library, { selection: { fileIds: [file.id], directoryIds: [] } })
+const containsText = text => Buffer.from(library.platform.database.exportBytes()).includes(text)
+
+test('a large deleted file stops matching at once', async () => {
+  await deleteFile(files[0])
+  expect(await listContentMatches(library, 'zyzzyva')).toEqual([])
+})
+
+test('erases the tokens that a large deletion left, over several merge steps', async () => {
+  await importTestFile(library, { name: 'other.txt', content: buildDistinctWords(15_000, 'b'.repeat(30)) })
+  await indexAllFiles(library)
+  await deleteFile(files[0])
+  expect(containsText('zzyva')).toBe(true)
+  await eraseDeletedTokens(library)
+  expect(containsText('zzyva')).toBe(false)
+})
+
+test('keeps the other files searchable', async () => {
+  await deleteFile(files[0])
+  await eraseDeletedTokens(library)
+  expect(await listContentMatches(library, 'harbour')).toEqual(['kept.txt'])
+})
+
+test('turns secure-delete on again', async () => {
+  await deleteFile(files[0])
+  await eraseDeletedTokens(library)
+  await deleteFile(files[1])
+  expect(containsText('xotic')).toBe(false)
+})
