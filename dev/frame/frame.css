@@ -25,7 +25,7 @@
 .home-indicator { bottom: 8px; left: calc(50% - 67px); width: 134px; height: 5px; border-radius: 3px; background: currentColor; }
 .phone[data-orientation='landscape'] .status-bar { display: none; }
 
-.controls-panel { flex: none; width: 280px; max-height: 100%; overflow-y: auto; }
+.controls-panel { flex: none; width: 280px; max-height: 100%; overflow-y: auto; color-scheme: light dark; }
 .controls-panel h1 { margin: 0; font: 33px/40px DepartureMono-Regular, monospace; text-transform: uppercase; }
 .controls-panel p { margin: 4px 0 20px; color: var(--muted); }
 .controls-panel fieldset { display: grid; gap: 8px; min-width: 0; margin: 0 0 16px; padding: 8px 12px 12px; border: 1px solid var(--border); }

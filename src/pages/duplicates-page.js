@@ -4,7 +4,6 @@ import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { Banner } from '#src/components/common/banner.js'
-import { Button } from '#src/components/common/button.js'
 import { EmptyState } from '#src/components/common/empty-state.js'
 import { ErrorState } from '#src/components/common/error-state.js'
 import { SkeletonRows } from '#src/components/common/skeleton-rows.js'
@@ -14,7 +13,7 @@ import { DuplicateActionBar } from '#src/components/storage/duplicate-action-bar
 import { DuplicateList } from '#src/components/storage/duplicate-list.js'
 import { describeDuplicateTotals } from '#src/components/storage/duplicates-summary.js'
 import { ScanProgress } from '#src/components/storage/scan-progress.js'
-import { describeSelection, selectExtraCopies } from '#src/core/storage/duplicate-selection.js'
+import { describeSelection } from '#src/core/storage/duplicate-selection.js'
 import { useDuplicateScan } from '#src/hooks/use-duplicate-scan.js'
 import { useGoBack } from '#src/hooks/use-go-back.js'
 import { useGetDuplicateTotalsQuery, useListDuplicateGroupsQuery } from '#src/store/storage/endpoints.js'
@@ -38,14 +37,7 @@ export function DuplicatesPage () {
 
   return (
     <Page>
-      <BackHeader
-        title='Duplicates'
-        subtitle={totals?.groupCount > 0 && describeDuplicateTotals(totals)}
-        hasDivider
-        actions={groups.length > 1 && (
-          <Button variant='text' label='All extras' onPress={() => setSelectedIds(selectExtraCopies(selectedIds, groups))} />
-        )}
-      />
+      <BackHeader title='Duplicates' subtitle={totals?.groupCount > 0 && describeDuplicateTotals(totals)} hasDivider />
       {scan.progress && <ScanProgress progress={scan.progress} style={styles.scan} />}
       {groups.length > 0 && totals?.groupCount > groups.length && !isFetching && (
         <Banner message={`These ${groups.length} groups free the most. More appear as you clear them.`} />

@@ -14,5 +14,7 @@ export const sizes = {
   dialogWidth: 400,
   sheetWidth: 560,
   // From this window width, pages may use two columns.
-  wideLayout: 700
+  wideLayout: 700,
+  // Below this window height, as on a phone in landscape, bars shrink and drawings are left out.
+  compactHeight: 480
 }

@@ -2,18 +2,16 @@
 
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import { spacing } from '#src/styles/spacing.js'
+import { sizes, spacing } from '#src/styles/spacing.js'
 
 import { Button } from './button.js'
 import { Drawing } from './drawing.js'
 import { IconFrame } from './icon-frame.js'
 import { Text } from './text.js'
 
-const MIN_WINDOW_HEIGHT_FOR_DRAWING = 480
-
 // action is the props of a Button. icon, when given, replaces the drawing.
 export function EmptyState ({ drawing = 'tray', icon, title, message, action, children }) {
-  const hasDrawing = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_DRAWING
+  const hasDrawing = useWindowDimensions().height >= sizes.compactHeight
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps='handled' alwaysBounceVertical={false}>
       {hasDrawing && <View style={styles.drawing}>{icon ? <IconFrame icon={icon} /> : <Drawing name={drawing} />}</View>}

@@ -25,7 +25,7 @@ export function SegmentedControl ({ label, options, value, onChange, isFullWidth
             style={[styles.target, isFullWidth && styles.fullWidthTarget]}
           >
             <View style={[styles.segment, index === 0 && styles.firstSegment, isSelected && styles.selectedSegment]}>
-              <Text variant={isFullWidth ? 'secondary' : 'meta'} color={isSelected ? 'surface' : 'text'} isBold={isSelected}>
+              <Text variant={isFullWidth ? 'secondary' : 'meta'} color={isSelected ? 'surface' : 'text'} isBold={isSelected} style={styles.label}>
                 {option.label}
               </Text>
             </View>
@@ -49,6 +49,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderLeftWidth: 0,
     borderColor: colors.border
   },
+  label: { textAlign: 'center' },
   firstSegment: { borderLeftWidth: sizes.line },
   selectedSegment: { backgroundColor: colors.text, borderColor: colors.text }
 }))

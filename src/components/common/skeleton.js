@@ -3,6 +3,7 @@
 import { useEffect } from 'react'
 import Animated, { cancelAnimation, useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated'
 
+import { applyOpacity } from '#src/styles/palette.js'
 import { useTheme } from '#src/styles/theme.js'
 
 export function Skeleton ({ width, height, style }) {
@@ -15,5 +16,5 @@ export function Skeleton ({ width, height, style }) {
     return () => cancelAnimation(opacity)
   }, [opacity])
 
-  return <Animated.View aria-hidden style={[{ width, height, backgroundColor: colors.divider }, style, pulseStyle]} />
+  return <Animated.View aria-hidden style={[{ width, height, backgroundColor: applyOpacity(colors.border, 0.5) }, style, pulseStyle]} />
 }

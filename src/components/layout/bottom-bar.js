@@ -1,6 +1,6 @@
 // The bar at the bottom of a tab and its items, shared by the tab bar and whatever overrides it.
 
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Icon } from '#src/components/common/icon.js'
@@ -23,8 +23,9 @@ export function BottomBar ({ children, ...viewProps }) {
 // Five labels share the width, so they scale less than body text, as in the system's tab bars.
 export function BottomBarItem ({ icon, label, color = 'text', isBold = false, ...touchableProps }) {
   const styles = useStyles()
+  const isCompact = useWindowDimensions().height < sizes.compactHeight
   return (
-    <Touchable label={label} style={styles.item} {...touchableProps}>
+    <Touchable label={label} style={[styles.item, isCompact && styles.compactItem]} {...touchableProps}>
       <Icon icon={icon} size={22} color={color} strokeWidth={isBold ? 1.9 : 1.5} />
       <Text variant='meta' color={color} isBold={isBold} numberOfLines={1} maxFontSizeMultiplier={1.15} style={styles.label}>{label}</Text>
     </Touchable>
@@ -35,5 +36,6 @@ const useStyles = createStyles(({ colors }) => ({
   bar: { alignItems: 'center', borderTopWidth: sizes.line, borderColor: colors.border, backgroundColor: colors.surfaceSunken },
   items: { width: '100%', maxWidth: sizes.sheetWidth, flexDirection: 'row' },
   item: { flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center', gap: 3, paddingTop: spacing.xs },
+  compactItem: { minHeight: sizes.touchTarget, flexDirection: 'row', gap: 6, paddingTop: 0 },
   label: { fontSize: 11, lineHeight: 15 }
 }))

@@ -35,7 +35,7 @@ function DefaultSortRow () {
     <>
       <Row
         label='Default sort'
-        value={`${keyLabel} ${settings.sortDirection === 'asc' ? '↑' : '↓'}`}
+        value={`${keyLabel}\u00A0${settings.sortDirection === 'asc' ? '↑' : '↓'}`}
         accessibilityLabel={`Default sort, ${keyLabel}, ${getOptionLabel(SORT_DIRECTION_OPTIONS, settings.sortDirection)}`}
         hasChevron
         onPress={() => setIsSheetOpen(true)}

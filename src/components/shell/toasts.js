@@ -52,9 +52,9 @@ function Toast ({ id, message, tone }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  list: { position: 'absolute', left: 0, right: 0, alignItems: 'center', gap: spacing.sm, padding: spacing.md, pointerEvents: 'box-none' },
-  toast: { maxWidth: '100%', backgroundColor: colors.text, boxShadow: `0 4px 16px ${colors.shadow}` },
+  list: { position: 'absolute', left: 0, right: 0, alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.page, paddingVertical: spacing.md, pointerEvents: 'box-none' },
+  toast: { width: '100%', maxWidth: sizes.dialogWidth, backgroundColor: colors.text, boxShadow: `0 4px 16px ${colors.shadow}` },
   errorToast: { backgroundColor: colors.error },
-  content: { maxWidth: sizes.sheetWidth, flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  content: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   message: { flexShrink: 1 }
 }))

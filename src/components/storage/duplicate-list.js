@@ -4,6 +4,7 @@ import { FlashList } from '@shopify/flash-list'
 import Eye from 'lucide-react-native/icons/eye'
 import { View } from 'react-native'
 
+import { Button } from '#src/components/common/button.js'
 import { Checkbox } from '#src/components/common/checkbox.js'
 import { FileName } from '#src/components/common/file-name.js'
 import { IconButton } from '#src/components/common/icon-button.js'
@@ -19,6 +20,7 @@ import { createStyles } from '#src/styles/create-styles.js'
 import { sizes, spacing } from '#src/styles/spacing.js'
 
 export function DuplicateList ({ groups, selectedIds, onChange }) {
+  const styles = useStyles()
   const scrollProps = useScrollRestoration()
 
   function toggleFile (fileId) {
@@ -37,6 +39,9 @@ export function DuplicateList ({ groups, selectedIds, onChange }) {
       keyExtractor={item => item.id ?? item.sha256}
       getItemType={item => item.kind ?? 'group'}
       renderItem={renderItem}
+      ListHeaderComponent={groups.length > 1 && (
+        <Button variant='secondary' label='Select all extra copies' onPress={() => onChange(selectExtraCopies(selectedIds, groups))} style={styles.selectAll} />
+      )}
       {...scrollProps}
     />
   )
@@ -64,7 +69,7 @@ function DuplicateRow ({ file, isSelected, onToggle }) {
         <FileThumbnail file={file} />
         <View style={styles.labels}>
           <FileName name={file.name} />
-          <Text variant='meta' numberOfLines={1}>{detail}</Text>
+          <Text variant='meta' numberOfLines={2}>{detail}</Text>
         </View>
       </Touchable>
       <IconButton icon={Eye} size={20} color='textSecondary' label={`Open ${file.name}`} onPress={() => openFile(file)} />
@@ -73,6 +78,7 @@ function DuplicateRow ({ file, isSelected, onToggle }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  selectAll: { marginHorizontal: spacing.page, marginTop: spacing.lg },
   link: { justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
   selectedRow: { backgroundColor: colors.accentWash },
