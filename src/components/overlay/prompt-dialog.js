@@ -6,8 +6,10 @@ import { Dialog } from '#src/components/common/dialog.js'
 import { TextField } from '#src/components/common/text-field.js'
 import { getUserMessage } from '#src/core/errors.js'
 
-export function PromptDialog ({ isOpen, close, title, message, initialValue = '', confirmLabel = 'Save', onSubmit, ...fieldProps }) {
+export function PromptDialog ({ isOpen, close, title, message, initialValue = '', initialSelection, confirmLabel = 'Save', onSubmit, ...fieldProps }) {
   const [value, setValue] = useState(initialValue)
+  // The selection is controlled only until the user types or moves the cursor.
+  const [selection, setSelection] = useState(initialSelection)
   const [errorMessage, setErrorMessage] = useState(null)
   const [isSubmitting, setIsSubmitting] = useState(false)
 
@@ -25,6 +27,7 @@ export function PromptDialog ({ isOpen, close, title, message, initialValue = ''
 
   function changeValue (nextValue) {
     setValue(nextValue)
+    setSelection(undefined)
     setErrorMessage(null)
   }
 
@@ -43,10 +46,12 @@ export function PromptDialog ({ isOpen, close, title, message, initialValue = ''
       <TextField
         autoFocus
         value={value}
+        selection={selection}
         error={errorMessage}
         returnKeyType='done'
         submitBehavior='submit'
         onChangeText={changeValue}
+        onSelectionChange={() => setSelection(undefined)}
         onSubmitEditing={submitValue}
         {...fieldProps}
       />
