@@ -3,11 +3,7 @@
 import { decodeError, encodeError } from '#src/core/offline-page/channel.js'
 import { assertInputSize } from '#src/core/offline-page/limits.js'
 
-// Jest can run neither import() nor pdf.js, so Node's own loader loads the operations.
-function loadRegistry () {
-  const requireFromProject = process.getBuiltinModule('node:module').createRequire(`${process.cwd()}/`)
-  return requireFromProject('#src/webview/operations/registry.js')
-}
+import { loadPageModule } from './load-page-module.js'
 
 // Options and results cross the real bridge as JSON.
 const copyAsJson = value => JSON.parse(JSON.stringify(value ?? null))
@@ -22,7 +18,7 @@ export function createNodeConversionWorker ({ fileSystem }) {
   async function run (operationName, { path, ...options } = {}) {
     const bytes = path === undefined ? null : await readInput(path, options.maxBytes)
     try {
-      return copyAsJson(await loadRegistry().runOperation({ operationName, bytes, options: copyAsJson(options) }))
+      return copyAsJson(await loadPageModule('operations/registry.js').runOperation({ operationName, bytes, options: copyAsJson(options) }))
     } catch (error) {
       throw decodeError(encodeError(error))
     }

@@ -10,8 +10,8 @@ export const PROJECT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url)
 
 const CHUNK_ENTRIES = { registry: 'src/webview/operations/registry.js', 'document-page': 'src/webview/viewer/document-page.js' }
 
-// iOS 16.0, and the WebView of an Android 11 phone that has had some updates.
-const TARGETS = ['safari16', 'chrome90']
+// iOS 16.0, and the oldest Android System WebView that pdf.js supports.
+const TARGETS = ['safari16', 'chrome103']
 
 // What the bundler writes for import() in CommonJS output.
 const DYNAMIC_IMPORT_PATTERN = /Promise\.resolve\(\)\.then\(\(\)=>require\("\.\/([\w.-]+)"\)\)/g

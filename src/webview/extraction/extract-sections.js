@@ -2,6 +2,7 @@
 
 import { AppError } from '#src/core/errors.js'
 import { decodeText } from '../operations/decode-text.js'
+import { stripTerminalCodes } from '../text/strip-terminal-codes.js'
 
 export const MAX_TEXT_LENGTH = 2 * 1024 * 1024
 
@@ -12,7 +13,7 @@ async function * readSections (bytes, format) {
   if (TEXT_FORMATS.includes(format)) {
     const { text } = await decodeText(bytes.subarray(0, 2 * MAX_TEXT_LENGTH))
     // The viewer ends a line at CR, LF or CRLF.
-    yield { text: text.replace(/\r\n?/g, '\n'), position: { line: 1 } }
+    yield { text: stripTerminalCodes(text).replace(/\r\n?/g, '\n'), position: { line: 1 } }
   } else if (format === 'pdf') {
     yield * (await import('../pdf/read-pdf-sections.js')).readPdfSections(bytes)
   } else if (OFFICE_FORMATS.includes(format)) {

@@ -9,6 +9,11 @@ const PACKAGE_FORMATS_BY_DIRECTORY = { word: 'docx', xl: 'xlsx', ppt: 'pptx' }
 
 const startsWith = (bytes, signature) => [...signature].every((character, index) => bytes[index] === character.charCodeAt(0))
 
+// Excel also opens HTML, XML and delimited text under the extension .xls, and BIFF records outside a container.
+function isBareSpreadsheet (bytes) {
+  return bytes.length > 0 && (bytes[0] === 0x09 || startsWith(bytes, '\xff\xfe') || !bytes.subarray(0, 512).includes(0))
+}
+
 function openPackage (bytes) {
   let unpackedBytes = 0
   let format
@@ -34,7 +39,6 @@ export async function openOfficeFile (bytes, { format, password }) {
     const { packageBytes, legacyFormat } = inspectCompoundFile(bytes, password)
     return packageBytes ? openPackage(packageBytes) : { bytes, format: legacyFormat }
   }
-  // Many systems export HTML, XML or delimited text under the extension .xls, and Excel opens them.
-  if (format === 'xls' && bytes.length > 0) return { bytes, format }
+  if (format === 'xls' && isBareSpreadsheet(bytes)) return { bytes, format }
   throw new AppError('CORRUPT_FILE', `openOfficeFile: the ${bytes.length} bytes have no signature of format "${format}"`)
 }

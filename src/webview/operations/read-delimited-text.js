@@ -2,6 +2,7 @@
 
 import Papa from 'papaparse'
 
+import { stripTerminalCodes } from '../text/strip-terminal-codes.js'
 import { decodeText } from './decode-text.js'
 
 const DELIMITERS = [',', ';', '\t', '|']
@@ -33,9 +34,10 @@ function findRowIndex (rows, lineNumber) {
 // rowIndex is the row that holds line number `line`; malformedRowIndex is the first row with unbalanced quotes.
 export async function readDelimitedText (bytes, { format, encoding: requestedEncoding, line = 1 }) {
   const { text, encoding } = await decodeText(bytes, { encoding: requestedEncoding })
-  const source = text.replace(/\r\n?/g, '\n').replace(/\n$/, '')
+  const source = stripTerminalCodes(text).replace(/\r\n?/g, '\n')
   const [separatorLine = '', declaredDelimiter] = source.match(SEPARATOR_LINE_PATTERN) ?? []
   const delimiter = declaredDelimiter ?? (format === 'tsv' ? '\t' : chooseDelimiter(source))
   const { data: rows, errors } = Papa.parse(source.slice(separatorLine.length), { delimiter, newline: '\n' })
+  while (rows.at(-1)?.every(cell => cell.trim() === '')) rows.pop()
   return { rows, encoding, rowIndex: findRowIndex(rows, separatorLine ? line - 1 : line), malformedRowIndex: errors[0]?.row }
 }

@@ -2,6 +2,7 @@
 
 import { MAX_READ_BYTES } from '#src/core/offline-page/limits.js'
 import { findBlockStart, LOOKAHEAD_BYTES } from './find-block-start.js'
+import { stripTerminalCodes } from './strip-terminal-codes.js'
 
 export const BLOCK_BYTES = 32 * 1024
 const MAX_CACHED_READ_COUNT = 8
@@ -35,7 +36,8 @@ export async function openTextBlocks ({ reader, decodeText, encoding: requestedE
     const isLast = index === count - 1
     const start = index === 0 ? 0 : findBlockStart(bytes, offset, encoding)
     const end = isLast ? bytes.length : findBlockStart(bytes, offset + BLOCK_BYTES, encoding)
-    const lines = (await decodeText(bytes.slice(start, end), { encoding })).text.split(/\r\n|\r|\n/)
+    const { text } = await decodeText(bytes.slice(start, end), { encoding })
+    const lines = stripTerminalCodes(text).split(/\r\n|\r|\n/)
     const hasFinalLineEnd = lines.length > 1 && lines.at(-1) === ''
     if (hasFinalLineEnd) lines.pop()
     const isCut = !hasFinalLineEnd && !isLast

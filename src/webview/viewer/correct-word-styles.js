@@ -1,7 +1,7 @@
 // Corrects the CSS that docx-preview writes, for phones and for right-to-left text.
 
 const MONOSPACE_FONT_PATTERN = /courier|consolas|mono/i
-const SERIF_FONT_PATTERN = /times|cambria|georgia|garamond|palatino|book|mincho|song|simsun|(?:^|[^s] )serif/i
+const SERIF_FONT_PATTERN = /times|cambria|georgia|garamond|palatino|book|mincho|song|simsun|(^|[^s])[ -]serif/i
 
 function getGenericFamily (family) {
   if (MONOSPACE_FONT_PATTERN.test(family)) return 'monospace'

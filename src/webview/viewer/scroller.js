@@ -49,12 +49,20 @@ export function scrollToTop (scroller, element) {
   scroller.scrollTop += element.getBoundingClientRect().top
 }
 
+function scrollHorizontally (scroller, element) {
+  const { left, right } = element.getBoundingClientRect()
+  const { clientWidth, scrollLeft } = scroller
+  if (right + scrollLeft <= clientWidth) scroller.scrollLeft = 0
+  else if (left < clientWidth * 0.2 || right > clientWidth) scroller.scrollLeft += left - clientWidth * 0.4
+}
+
 // scrollIntoView() would also scroll the clipped boxes of a slide or cell.
 export function scrollIntoCenter (scroller, element) {
-  const { top, bottom, left, right } = element.getBoundingClientRect()
-  const { clientWidth, clientHeight } = scroller
+  element.closest('details')?.setAttribute('open', '')
+  const innerScroller = element.closest('pre, .table-frame')
+  if (innerScroller) scrollHorizontally(innerScroller, element)
+  const { top, bottom } = element.getBoundingClientRect()
+  const { clientHeight } = scroller
   if (top < clientHeight * 0.15 || bottom > clientHeight * 0.85) scroller.scrollTop += top - clientHeight * 0.35
-  const isInFirstScreen = right + scroller.scrollLeft <= clientWidth
-  if (isInFirstScreen) scroller.scrollLeft = 0
-  else if (left < clientWidth * 0.2 || right > clientWidth) scroller.scrollLeft += left - clientWidth * 0.4
+  scrollHorizontally(scroller, element)
 }

@@ -124,7 +124,9 @@ export function createVirtualList ({ scroller, className, count, renderItem, onM
       if (index < firstIndex || index >= getEndIndex()) await replaceItems(index)
       const item = items.children[index - firstIndex]
       // Content below the item lets it scroll to the top.
-      while (getEndIndex() < count && getHeight(items) - item.offsetTop + items.offsetTop < 2 * scroller.clientHeight) await appendItem()
+      const getHeightFromItem = () => items.getBoundingClientRect().bottom - item.getBoundingClientRect().top
+      while (element.isConnected && getEndIndex() < count && getHeightFromItem() < getHeight(item) + scroller.clientHeight) await appendItem()
+      if (!element.isConnected) return
       scrollTo(item)
       queueFill()
     }),

@@ -46,7 +46,8 @@ export function mountSheet ({ scroller, updateStatus, reportFailure }, { rows, l
     if (text === '') return []
     const bounds = layout.getCellBounds(rowIndex, columnIndex)
     const cell = createCell('cell', bounds, [text])
-    cell.classList.toggle('numeric', isNumeric(text))
+    // A header is aligned like the value below it.
+    cell.classList.toggle('numeric', isNumeric((rowIndex === headerRowIndex && rows[rowIndex + 1]?.[columnIndex]) || text))
     cell.classList.toggle('spanning', bounds.isSpanning)
     cell.setAttribute('role', 'cell')
     cell.onclick = () => selectCell(cell, rowIndex, columnIndex)
