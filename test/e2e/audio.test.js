@@ -1,6 +1,7 @@
 import { createWav } from '#dev/automation/create-wav.js'
 import { seedDirectory, seedFiles } from '#dev/automation/files.js'
 import { swipe } from '#dev/automation/touch.js'
+import { VAULT_DIRECTORY_ID } from '#src/core/library/system-directories.js'
 import { openApp } from '#test/support/chromium/open-app.js'
 
 let page
@@ -135,4 +136,18 @@ test('an unplayable file in the middle of the queue is skipped with a toast', as
   await page.getByText(/Skipped “Broken\.mp3”/).waitFor()
   await waitUntilPlaying('C')
   expect(await readUpNext()).toEqual([])
+})
+
+test('vault audio has no mini player and stops when the player is left', async () => {
+  ({ page } = await openApp())
+  await page.evaluate(() => window.sheaf.updateSettings({ isVaultEnabled: true }))
+  await seedFiles(page, [createTrack('A')], { directoryId: VAULT_DIRECTORY_ID })
+  await page.getByRole('tab', { name: 'Browse' }).tap()
+  await getButton(/^Vault/).tap()
+  await getButton('A.wav').tap()
+  await waitUntilPlaying('A')
+  expect(await page.getByTestId('mini-player').count()).toBe(0)
+
+  await getButton('Close player').tap()
+  await page.getByTestId('audio-view').waitFor({ state: 'detached' })
 })

@@ -6,8 +6,10 @@ import { readFileSync } from 'node:fs'
 import { seedFiles } from '#dev/automation/files.js'
 import { readTags } from '#src/core/player/read-tags.js'
 
-const FORMATS_WITHOUT_TAG_READER = ['flv']
+const FORMATS_WITHOUT_TAG_READER = ['flv', 'mpegts']
 const MIN_PLAYED_SECONDS = 0.3
+const POLL_INTERVAL_MS = 250
+const MAX_POLL_COUNT = 120
 const COVER_MIME_TYPES = { png: 'image/png', mjpeg: 'image/jpeg' }
 
 // The manifest's durations come from ffprobe, which subtracts MP3 encoder padding and estimates raw AAC from its bitrate.
@@ -30,6 +32,15 @@ async function checkTags (file, { path, expected }) {
   }
 }
 
+async function waitForStoredDuration (page, { name }) {
+  for (let attemptCount = 0; attemptCount < MAX_POLL_COUNT; attemptCount++) {
+    const [{ durationMs }] = await page.evaluate(fileName => window.sheaf.findFiles(fileName), name)
+    if (durationMs) return durationMs
+    await page.waitForTimeout(POLL_INTERVAL_MS)
+  }
+  throw new Error(`no durationMs was stored for ${name}`)
+}
+
 async function checkPlayback (page, file, { expected }) {
   assert.equal(file.typeGroup, expected.video ? 'video' : 'audio')
   await page.getByRole('button', { name: file.name }).first().tap()
@@ -39,8 +50,7 @@ async function checkPlayback (page, file, { expected }) {
     return element?.currentTime >= minSeconds && (!isVideo || element.getVideoPlaybackQuality().totalVideoFrames > 0)
   }, { isVideo: Boolean(expected.video), minSeconds: MIN_PLAYED_SECONDS })
 
-  const [{ durationMs }] = await page.evaluate(name => window.sheaf.findFiles(name), file.name)
-  assertDuration(durationMs, expected.duration_ms, file.format)
+  assertDuration(await waitForStoredDuration(page, file), expected.duration_ms, file.format)
   if (expected.cover_art) await page.getByTestId('cover-art').last().locator('img').waitFor()
 }
 

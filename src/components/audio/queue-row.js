@@ -46,7 +46,7 @@ export const QueueRow = memo(function QueueRow ({ fileId, queueIndex, isFirst, i
     <View testID='queue-row' style={styles.row}>
       <Touchable label={`Play ${title}`} feedback='highlight' onPress={() => dispatch(selectQueueIndex(queueIndex))} style={styles.track}>
         <Text color='textTertiary'>{String(queueIndex + 1).padStart(2, '0')}</Text>
-        <Text numberOfLines={1} style={styles.title}>{title}</Text>
+        <Text numberOfLines={2} style={styles.title}>{title}</Text>
         <Text variant='meta'>{duration}</Text>
       </Touchable>
       <IconButton icon={Ellipsis} size={18} color='textTertiary' label={`Queue actions for ${title}`} onPress={openMenu} />

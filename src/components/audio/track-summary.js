@@ -15,7 +15,7 @@ export function TrackSummary ({ file, tags }) {
   return (
     <View accessible testID='track-summary' style={styles.summary}>
       <Text variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'display'} color='accent' numberOfLines={2} style={styles.title}>{title}</Text>
-      <Text color='textSecondary' numberOfLines={1} style={styles.credits}>{credits}</Text>
+      <Text color='textSecondary' numberOfLines={2} style={styles.credits}>{credits}</Text>
       <Text variant='meta' color='textTertiary'>{formatAudioFormat(file, tags)}</Text>
     </View>
   )
