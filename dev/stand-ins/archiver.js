@@ -45,6 +45,8 @@ export function createMemoryArchiver ({ fileSystem }) {
       const totalBytes = entryIndexes.reduce((sum, index) => sum + entries[index].uncompressedSize, 0)
       let writtenBytes = 0
       for (const index of entryIndexes) {
+        // The library works on another thread, so the interface can draw and take a tap between entries.
+        await new Promise(resolve => setTimeout(resolve))
         throwIfCancelled(signal)
         await fileSystem.writeBytes(`${outputDirectory}/${index}`, await readEntry(entries[index], password))
         writtenBytes += entries[index].uncompressedSize

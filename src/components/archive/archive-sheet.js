@@ -14,7 +14,6 @@ import { SkeletonRows } from '#src/components/common/skeleton-rows.js'
 import { TypeTile } from '#src/components/file/type-tile.js'
 import { useItemActions } from '#src/components/file/use-item-actions.js'
 import { usePickDirectory } from '#src/components/file/use-pick-directory.js'
-import { describeSkippedEntries } from '#src/core/archive/describe-skipped-entries.js'
 import { formatCount, formatSize } from '#src/core/formats/format-values.js'
 import { useArchive } from '#src/hooks/use-archive.js'
 import { sizes, spacing } from '#src/styles/spacing.js'
@@ -27,6 +26,23 @@ const SHEET_HEIGHT = 540
 
 export function ArchiveSheet ({ file, isOpen, onClose }) {
   const { archive, error } = useArchive(file)
+  const { openInOtherApp } = useItemActions()
+  const pickDirectory = usePickDirectory()
+  const extraction = useExtraction({ file, archive, onComplete: onClose })
+
+  async function extractToPickedDirectory () {
+    const directory = await pickDirectory({ title: 'Extract to…', subtitle: file.name, confirmLabel: 'Extract', isVault: file.isVault })
+    if (directory) await extraction.extractTo(directory.id)
+  }
+
+  const footer = archive?.entries.length > 0 && (
+    <ExtractionControls
+      extraction={extraction}
+      isDisabled={archive.entries.every(entry => entry.skipReason)}
+      onExtractHere={() => extraction.extractTo(file.directoryId)}
+      onExtractTo={extractToPickedDirectory}
+    />
+  )
 
   return (
     <Sheet
@@ -35,24 +51,23 @@ export function ArchiveSheet ({ file, isOpen, onClose }) {
       title={file.name}
       subtitle={archive ? `${formatCount(archive.fileCount, 'file')} · ${formatSize(archive.sizeBytes)} unpacked` : formatSize(file.sizeBytes)}
       leading={<TypeTile file={file} size={sizes.thumbnail} />}
-      footer={archive?.entries.length > 0 && <ExtractionControls file={file} archive={archive} onComplete={onClose} />}
+      footer={footer}
       isScrollable={false}
       height={SHEET_HEIGHT}
     >
-      <ArchiveEntries file={file} archive={archive} error={error} />
+      <ArchiveEntries archive={archive} error={error} onOpenInOtherApp={() => openInOtherApp(file)} />
     </Sheet>
   )
 }
 
-function ArchiveEntries ({ file, archive, error }) {
-  const { openInOtherApp } = useItemActions()
+function ArchiveEntries ({ archive, error, onOpenInOtherApp }) {
   if (error) {
-    return <ErrorState title="Can't preview this file." error={error} action={{ label: 'Open in…', variant: 'secondary', onPress: () => openInOtherApp(file) }} />
+    return <ErrorState title="Can't preview this file." error={error} action={{ label: 'Open in…', variant: 'secondary', onPress: onOpenInOtherApp }} />
   }
   if (!archive) return <SkeletonRows />
   if (archive.entries.length === 0) return <EmptyState drawing='directory' title='Empty archive' message='There is nothing to extract.' />
 
-  const warnings = describeSkippedEntries(archive.entries).map(phrase => (
+  const warnings = archive.skippedPhrases.map(phrase => (
     <Banner key={phrase} tone='warning' message={`${phrase} will be skipped`} style={styles.warning} />
   ))
   return (
@@ -66,23 +81,14 @@ function ArchiveEntries ({ file, archive, error }) {
   )
 }
 
-function ExtractionControls ({ file, archive, onComplete }) {
-  const pickDirectory = usePickDirectory()
-  const { job, errorMessage, extractTo, cancel } = useExtraction({ file, archive, onComplete })
-  const isDisabled = archive.entries.every(entry => entry.skipReason)
-
-  async function extractToPickedDirectory () {
-    const directory = await pickDirectory({ title: 'Extract to…', subtitle: file.name, confirmLabel: 'Extract', isVault: file.isVault })
-    if (directory) await extractTo(directory.id)
-  }
-
+function ExtractionControls ({ extraction: { job, errorMessage, cancel }, isDisabled, onExtractHere, onExtractTo }) {
   if (job) return <View style={styles.footer}><JobProgress label={job.label} progress={job.progress} onCancel={cancel} /></View>
   return (
     <View style={styles.footer}>
       {errorMessage && <Banner tone='error' message={errorMessage} />}
       <View style={styles.buttons}>
-        <Button label='Extract to…' variant='secondary' isDisabled={isDisabled} onPress={extractToPickedDirectory} style={styles.button} />
-        <Button label='Extract here' isDisabled={isDisabled} onPress={() => extractTo(file.directoryId)} style={styles.button} />
+        <Button label='Extract to…' variant='secondary' isDisabled={isDisabled} onPress={onExtractTo} style={styles.button} />
+        <Button label='Extract here' isDisabled={isDisabled} onPress={onExtractHere} style={styles.button} />
       </View>
     </View>
   )

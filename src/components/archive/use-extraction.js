@@ -5,7 +5,6 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { useReportOperation } from '#src/components/file/actions/use-report-operation.js'
 import { useOverlays } from '#src/components/overlay/use-overlays.js'
-import { describeSkippedEntries } from '#src/core/archive/describe-skipped-entries.js'
 import { assertSpaceToExtract } from '#src/core/archive/extract-archive.js'
 import { getUserMessage } from '#src/core/errors.js'
 import { useLibrary } from '#src/hooks/use-library.js'
@@ -13,8 +12,7 @@ import { extractArchiveFile } from '#src/store/archive/operations.js'
 import { cancelJob, selectJobs } from '#src/store/jobs.js'
 import { showErrorToast } from '#src/store/toasts.js'
 
-function getSuccessMessage (directory, archive) {
-  const skippedPhrases = describeSkippedEntries(archive.entries)
+function getSuccessMessage (directory, { skippedPhrases }) {
   return `Extracted to ${directory.name}${skippedPhrases.length > 0 ? `. Skipped ${skippedPhrases.join(' and ')}.` : ''}`
 }
 

@@ -1,6 +1,7 @@
 // Lists an archive's entries and decides which of them can be extracted.
 
 import { readCentralDirectory } from './central-directory.js'
+import { describeSkippedEntries } from './describe-skipped-entries.js'
 
 const SUPPORTED_METHODS = [0, 8]
 const METHOD_NAMES = { 1: 'Shrink', 6: 'Implode', 9: 'Deflate64', 12: 'bzip2', 14: 'LZMA', 93: 'Zstandard', 95: 'XZ', 98: 'PPMd' }
@@ -46,7 +47,7 @@ function isIgnored ({ path, isDirectory }) {
 }
 
 /**
- * Returns { entries, fileCount, sizeBytes, isEncrypted }; the totals cover the files that will be extracted.
+ * Returns { entries, fileCount, sizeBytes, skippedPhrases, isEncrypted }; the totals cover the files that will be extracted.
  * An entry's skipReason is null, 'unsafe', 'link' or 'method'.
  */
 export async function readArchive (library, { file }) {
@@ -58,6 +59,7 @@ export async function readArchive (library, { file }) {
     entries,
     fileCount: fileEntries.length,
     sizeBytes: fileEntries.reduce((sum, entry) => sum + entry.sizeBytes, 0),
+    skippedPhrases: describeSkippedEntries(entries),
     isEncrypted: fileEntries.some(entry => entry.isEncrypted)
   }
 }

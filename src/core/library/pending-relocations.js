@@ -1,5 +1,7 @@
 // Moves bytes across the vault boundary after the rows have moved. Every step can be repeated after a crash.
 
+import { eraseDeletedTokens } from '#src/core/search/erase-deleted-tokens.js'
+
 import { removeDerivedFiles } from './derived-files.js'
 import { isVaultPath } from './paths.js'
 
@@ -16,11 +18,12 @@ async function relocateBytes (library, row) {
   await removeDerivedFiles(library, { id: row.file_id, isVault: isVaultPath(row.source_relative_path) })
 }
 
-// Erases what remains outside the vault: staged share copies, cached images, and old pages in the write-ahead log.
+// Erases what remains outside the vault: staged share copies, cached images, index tokens, and old pages in the write-ahead log.
 async function eraseTraces ({ database, fileSystem, paths, platform }) {
   await fileSystem.remove(paths.getTemporaryDirectory({ isVault: false }))
   await fileSystem.remove(paths.getShareDirectory())
   await platform.imageCache.clear()
+  await eraseDeletedTokens({ database })
   await database.query('PRAGMA wal_checkpoint(TRUNCATE)')
 }
 
