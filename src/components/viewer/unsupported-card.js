@@ -2,7 +2,7 @@
 
 import ExternalLink from 'lucide-react-native/icons/external-link'
 import Share from 'lucide-react-native/icons/share'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Button } from '#src/components/common/button.js'
 import { FramedSection } from '#src/components/common/framed-section.js'
@@ -31,14 +31,17 @@ function Detail ({ label, value }) {
 // error, when it has a userMessage, explains the failure.
 export function UnsupportedCard ({ file, hasFailed = false, error }) {
   const { shareItem, openInOtherApp } = useItemActions()
+  const { width, height } = useWindowDimensions()
+  // Two columns keep the buttons on screen in landscape.
+  const isLandscape = width > height
   return (
-    <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
-      <View style={styles.column}>
-        <View style={styles.summary}>
-          <TypeTile file={file} size={96} />
-          <Text variant='title' accessibilityRole='header' style={styles.title}>{hasFailed ? "Can't preview this file." : 'No preview'}</Text>
-          <Text variant='secondary' style={styles.message}>{getMessage({ file, hasFailed, error })}</Text>
-        </View>
+    <ScrollView contentContainerStyle={[styles.content, isLandscape && styles.row]} alwaysBounceVertical={false}>
+      <View style={[styles.column, styles.summary, isLandscape && styles.halfColumn]}>
+        <TypeTile file={file} size={96} />
+        <Text variant='title' accessibilityRole='header' style={styles.title}>{hasFailed ? "Can't preview this file." : 'No preview'}</Text>
+        <Text variant='secondary' style={styles.message}>{getMessage({ file, hasFailed, error })}</Text>
+      </View>
+      <View style={[styles.column, isLandscape && styles.halfColumn]}>
         <FramedSection title='File'>
           <Detail label='Name' value={file.name} />
           <Detail label='Size' value={formatSize(file.sizeBytes)} />
@@ -54,9 +57,11 @@ export function UnsupportedCard ({ file, hasFailed = false, error }) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.xl },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', rowGap: spacing.xl, paddingVertical: spacing.lg },
+  row: { flexDirection: 'row' },
   column: { width: '100%', maxWidth: sizes.dialogWidth + 2 * spacing.page },
-  summary: { alignItems: 'center', paddingHorizontal: spacing.page, marginBottom: spacing.xl },
+  halfColumn: { width: '50%' },
+  summary: { alignItems: 'center', paddingHorizontal: spacing.page },
   title: { marginTop: spacing.xl, textAlign: 'center', textTransform: 'uppercase' },
   message: { maxWidth: 300, marginTop: spacing.md, textAlign: 'center' },
   detail: { flexDirection: 'row', gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },

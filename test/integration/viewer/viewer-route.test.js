@@ -64,8 +64,9 @@ test('a vault file shows only the lock screen while the vault is locked', async 
 })
 
 test('locking the vault unmounts the renderer of a vault file', async () => {
-  const { store } = await openRoute({ name: 'secret.pdf', directoryId: VAULT_DIRECTORY_ID })
+  const { store, library } = await openRoute({ name: 'secret.pdf', directoryId: VAULT_DIRECTORY_ID })
   await findPdf()
+  library.platform.authenticator.result = 'cancelled'
   await act(async () => store.dispatch(lockVault()))
   expect(screen.queryByTestId('pdf', { includeHiddenElements: true })).toBeNull()
 })

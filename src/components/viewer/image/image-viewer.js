@@ -51,7 +51,12 @@ export function ImageViewer ({ file, listing, position }) {
   const showImage = nextIndex => navigate(getViewerPath(fileIds[nextIndex], { listing }), { replace: true })
   const tiffPage = position?.page ?? 1
   const showTiffPage = page => navigate(getViewerPath(file.id, { listing, position: { page } }), { replace: true })
-  const cardInsets = { paddingTop: insets.top + sizes.header, paddingBottom: insets.bottom + (hasFilmstrip ? FILMSTRIP_HEIGHT : 0) }
+  const cardInsets = {
+    paddingTop: insets.top + sizes.header,
+    paddingRight: insets.right,
+    paddingBottom: insets.bottom + (hasFilmstrip ? FILMSTRIP_HEIGHT : 0),
+    paddingLeft: insets.left
+  }
 
   return (
     <Page edges={[]}>
