@@ -61,6 +61,13 @@ test('a queue of 10,000 files mounts only the rows near the screen', async () =>
   expect(await page.getByTestId('queue-row').count()).toBeLessThanOrEqual(50)
 })
 
+test('a vertical swipe scrolls the player to its queue', async () => {
+  await playAlbum()
+  await page.setViewportSize({ width: 320, height: 480 })
+  await swipe(page.getByTestId('track-summary'), { dy: -120 })
+  expect(await page.getByTestId('queue-list').evaluate(element => element.scrollTop)).toBeGreaterThan(50)
+})
+
 test('scrubbing the timeline seeks the engine', async () => {
   await playAlbum()
   await getButton('Pause').tap()
