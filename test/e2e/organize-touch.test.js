@@ -1,10 +1,11 @@
 import { seedDirectory } from '#dev/automation/files.js'
 import { browseTo, getButton, getDialog, getRow, getRowNames, selectItems } from '#dev/automation/organize.js'
 import { drag, performTouch, swipe } from '#dev/automation/touch.js'
-import { expectRowNames, queryDatabase, seedCollection, seedFileRows, seedNamedFiles } from '#test/support/chromium/listing.js'
+import { expectNames, expectRowNames, queryDatabase, seedCollection, seedFileRows, seedNamedFiles } from '#test/support/chromium/listing.js'
 import { openApp } from '#test/support/chromium/open-app.js'
 
 const ROW_HEIGHT = 64
+const SELECT_ORDERED_NAMES = 'SELECT name FROM collection_items JOIN files ON files.id = file_id ORDER BY position'
 
 async function openInbox () {
   const { page } = await openApp()
@@ -34,6 +35,18 @@ test('swiping a second row closes the first', async () => {
   expect(await getButton(page, 'Delete').count()).toBe(1)
 })
 
+test('a mouse drag reveals the actions without opening the file', async () => {
+  const page = await openInbox()
+  const { x, y, width, height } = await getRow(page, 'b.bin').boundingBox()
+  await page.mouse.move(x + width * 0.7, y + height / 2)
+  await page.mouse.down()
+  await page.mouse.move(x + width * 0.2, y + height / 2, { steps: 10 })
+  await page.mouse.up()
+
+  await getButton(page, 'Delete').click({ trial: true })
+  expect(await getButton(page, 'Back').count()).toBe(0)
+})
+
 test('a long press starts multi-select, and taps extend it', async () => {
   const page = await openInbox()
   await selectItems(page, ['a.bin', 'c.bin'])
@@ -49,9 +62,9 @@ test('dragging a handle reorders a collection and stores the order', async () =>
   await getButton(page, 'Reorder a.bin').tap({ trial: true })
   await drag(getButton(page, 'Reorder a.bin'), { dy: 2 * ROW_HEIGHT })
 
+  const readStoredNames = async () => (await queryDatabase(page, SELECT_ORDERED_NAMES)).map(row => row.name)
+  await expectNames(readStoredNames, ['b.bin', 'c.bin', 'a.bin'])
   await expectRowNames(page, ['b.bin', 'c.bin', 'a.bin'])
-  const rows = await queryDatabase(page, 'SELECT name FROM collection_items JOIN files ON files.id = file_id ORDER BY position')
-  expect(rows.map(row => row.name)).toEqual(['b.bin', 'c.bin', 'a.bin'])
 })
 
 test('a long collection scrolls by touch past its first page, with a bounded number of rows', async () => {

@@ -14,6 +14,8 @@ import { useStartOfToday } from '#src/hooks/use-start-of-today.js'
 import { SwipeableRow } from './swipeable-row.js'
 
 const SWIPE_ACTION_IDS = ['move', 'addToCollection', 'delete']
+// The touch that swipes a row, and the tap that closes it, must not open or select its item.
+const IGNORED_PRESSES = { onPress: undefined, onLongPress: undefined }
 
 export function InboxList ({ listing, query, selection }) {
   const { getActions } = useItemActions()
@@ -30,6 +32,7 @@ export function InboxList ({ listing, query, selection }) {
   function renderItem ({ item, index }) {
     const groupLabel = getGroupLabel(index)
     const formatDate = item.kind === 'file' ? formatGroupedDate : formatShortDate
+    const isSwiped = item.id === swipedItemId && !selection.isSelecting
     return (
       <>
         {groupLabel !== getGroupLabel(index - 1) && <SectionLabel label={groupLabel} />}
@@ -37,7 +40,7 @@ export function InboxList ({ listing, query, selection }) {
           itemId={item.id}
           actions={getActions([item]).filter(action => SWIPE_ACTION_IDS.includes(action.id) && !action.isDisabled)}
           isEnabled={!selection.isSelecting}
-          isActive={item.id === swipedItemId && !selection.isSelecting}
+          isActive={isSwiped}
           onActivate={() => setSwipedItemId(item.id)}
           onDeactivate={() => setSwipedItemId(currentId => currentId === item.id ? null : currentId)}
         >
@@ -45,6 +48,7 @@ export function InboxList ({ listing, query, selection }) {
             detail={describeItem(item, formatDate(item.createdAt, startOfToday))}
             hasDivider={groupLabel === getGroupLabel(index + 1)}
             {...getItemProps(item)}
+            {...isSwiped && IGNORED_PRESSES}
           />
         </SwipeableRow>
       </>

@@ -10,7 +10,7 @@ import { Touchable } from '#src/components/common/touchable.js'
 import { createStyles } from '#src/styles/create-styles.js'
 import { spacing } from '#src/styles/spacing.js'
 
-const ACTION_WIDTH = 74
+const ACTION_WIDTH = 80
 const OPEN_THRESHOLD = 48
 
 export function SwipeableRow ({ itemId, actions, isEnabled, isActive, onActivate, onDeactivate, children }) {
@@ -54,13 +54,12 @@ export function SwipeableRow ({ itemId, actions, isEnabled, isActive, onActivate
       onSwipeableOpenStartDrag={onActivate}
       onSwipeableClose={onDeactivate}
     >
-      <View style={isActive && styles.inert}>{children}</View>
+      {children}
     </ReanimatedSwipeable>
   )
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  inert: { pointerEvents: 'none' },
   actions: { flexDirection: 'row', backgroundColor: colors.surfaceSunken },
   action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
   secondAction: { backgroundColor: colors.border },

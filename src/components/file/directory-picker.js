@@ -34,7 +34,8 @@ export function DirectoryPicker ({
   const [directoryId, setDirectoryId] = useState(isVault ? VAULT_DIRECTORY_ID : ROOT_DIRECTORY_ID)
   const { data: ancestors = [] } = useGetAncestorsQuery({ directoryId })
   const directory = ancestors.at(-1)
-  const canConfirm = directory?.id === directoryId && (allowsRoot || directoryId !== ROOT_DIRECTORY_ID)
+  const isAllowed = allowsRoot || directoryId !== ROOT_DIRECTORY_ID
+  const canConfirm = isAllowed && directory?.id === directoryId
 
   async function createDirectory () {
     const newDirectory = await promptNewDirectory(directoryId)
@@ -43,7 +44,7 @@ export function DirectoryPicker ({
 
   const footer = (
     <View style={styles.footer}>
-      <Button label={confirmLabel} isDisabled={!canConfirm} onPress={() => onClose(directory)} />
+      <Button label={isAllowed ? confirmLabel : 'Choose a folder'} isDisabled={!canConfirm} onPress={() => onClose(directory)} />
     </View>
   )
 

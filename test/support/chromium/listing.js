@@ -1,20 +1,25 @@
 // Assertions on the rows of a list, and libraries too large to import file by file.
 
+import { setTimeout as sleep } from 'node:timers/promises'
+
 import { seedFiles } from '#dev/automation/files.js'
 import { getRowNames } from '#dev/automation/organize.js'
 
 const POLL_INTERVAL_MS = 100
 const TIMEOUT_MS = 30_000
 
-export async function expectRowNames (page, expectedNames) {
+/** Polls readNames() until it resolves with `expectedNames`. */
+export async function expectNames (readNames, expectedNames) {
   const deadline = Date.now() + TIMEOUT_MS
-  let names = await getRowNames(page)
+  let names = await readNames()
   while (names.join('/') !== expectedNames.join('/') && Date.now() < deadline) {
-    await page.waitForTimeout(POLL_INTERVAL_MS)
-    names = await getRowNames(page)
+    await sleep(POLL_INTERVAL_MS)
+    names = await readNames()
   }
   expect(names).toEqual(expectedNames)
 }
+
+export const expectRowNames = (page, expectedNames) => expectNames(() => getRowNames(page), expectedNames)
 
 export function queryDatabase (page, sql, params = []) {
   return page.evaluate(({ sql, params }) => window.sheaf.library.database.query(sql, params), { sql, params })

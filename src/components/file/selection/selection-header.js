@@ -1,15 +1,16 @@
 // The header during multi-select: Cancel, the count and size, and All or None.
 
 import { skipToken } from '@reduxjs/toolkit/query'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Button } from '#src/components/common/button.js'
 import { Text } from '#src/components/common/text.js'
 import { toSelection } from '#src/components/file/actions/action-target.js'
-import { joinDetails } from '#src/components/file/item-details.js'
 import { formatNumber, formatSize } from '#src/core/formats/format-values.js'
 import { useGetSelectionTotalsQuery } from '#src/store/library/endpoints.js'
 import { spacing } from '#src/styles/spacing.js'
+
+const MIN_SINGLE_LINE_WIDTH = 375
 
 // A file's size is in its record, so only the directories need a query.
 function useTotalSize (items) {
@@ -23,11 +24,14 @@ function useTotalSize (items) {
 export function SelectionHeader ({ selection, minHeight }) {
   const { selectedItems, isAllSelected, selectAll, selectNone, endSelection } = selection
   const sizeBytes = useTotalSize(selectedItems)
+  const { width, fontScale } = useWindowDimensions()
+  const separator = width / fontScale < MIN_SINGLE_LINE_WIDTH ? '\n' : ' · '
+  const sizeSuffix = selectedItems.length > 0 ? separator + formatSize(sizeBytes) : ''
   return (
     <View style={[styles.header, { minHeight }]}>
       <Button variant='text' color='textSecondary' label='Cancel' onPress={endSelection} />
       <Text isBold accessibilityRole='header' aria-live='polite' style={styles.title}>
-        {joinDetails(`${formatNumber(selectedItems.length)} selected`, selectedItems.length > 0 && formatSize(sizeBytes))}
+        {`${formatNumber(selectedItems.length)} selected${sizeSuffix}`}
       </Text>
       <Button
         variant='text'
