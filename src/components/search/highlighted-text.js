@@ -10,9 +10,11 @@ export function HighlightedText ({ excerpt: { text, ranges }, isQuoted = false, 
     text.slice(ranges[index - 1]?.end ?? 0, start),
     <Text key={start} testID='search-highlight' color='text' isBold style={styles.match}>{text.slice(start, end)}</Text>
   ])
-  return <Text {...textProps}>{isQuoted && '“'}{parts}{text.slice(ranges.at(-1)?.end ?? 0)}{isQuoted && '”'}</Text>
+  return <Text style={styles.excerpt} {...textProps}>{isQuoted && '“'}{parts}{text.slice(ranges.at(-1)?.end ?? 0)}{isQuoted && '”'}</Text>
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  // Right-to-left text stays beside its thumbnail, like the other rows.
+  excerpt: { textAlign: 'left' },
   match: { backgroundColor: applyOpacity(colors.accent, 0.2) }
 }))

@@ -59,7 +59,7 @@ export function ResultList ({ sections, resetKey, onEndReached }) {
     return (
       <View>
         {!isFirst && <Divider inset={TEXT_INSET} />}
-        <ResultRow testID={`${section.id}-result`} result={result} onPress={() => openResult(result, section)} onLongPress={() => showResultMenu(result)} />
+        <ResultRow testID={`${section.id}-result`} result={result} onPress={() => openResult(result, section)} onShowMenu={() => showResultMenu(result)} />
       </View>
     )
   }

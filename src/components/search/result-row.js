@@ -14,6 +14,7 @@ import { sizes, spacing } from '#src/styles/spacing.js'
 import { HighlightedText } from './highlighted-text.js'
 
 const POSITION_UNITS = ['line', 'page', 'slide', 'sheet']
+const ACCESSIBILITY_ACTIONS = [{ name: 'showMenu', label: 'File actions' }]
 
 function describeDetail ({ file, position = {} }) {
   if (position.timeMs !== undefined) return `play from ${formatDuration(position.timeMs)}`
@@ -21,14 +22,22 @@ function describeDetail ({ file, position = {} }) {
   return unit ? `${unit} ${formatNumber(position[unit])}` : formatSize(file.sizeBytes)
 }
 
-export function ResultRow ({ result, ...touchableProps }) {
+export function ResultRow ({ result, onShowMenu, ...touchableProps }) {
   const { file, directoryPath, highlightedName, snippet, position } = result
   const isDialogue = position?.timeMs !== undefined
   const detail = describeDetail(result)
   const label = [file.name, snippet?.text, directoryPath, detail].filter(Boolean).join(', ')
 
   return (
-    <Touchable label={label} feedback='highlight' style={[styles.row, snippet && styles.snippetRow]} {...touchableProps}>
+    <Touchable
+      label={label}
+      feedback='highlight'
+      onLongPress={onShowMenu}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={onShowMenu}
+      style={[styles.row, snippet && styles.snippetRow]}
+      {...touchableProps}
+    >
       <FileThumbnail file={file} />
       <View style={styles.lines}>
         {highlightedName ? <HighlightedText excerpt={highlightedName} /> : <FileName name={file.name} />}

@@ -38,8 +38,9 @@ function buildChunkStatements (rowId, chunks, firstChunkIndex) {
       params: [firstChunkId, JSON.stringify(chunks), rowId]
     },
     {
-      sql: 'INSERT INTO search_chunk_index (rowid, tokens) SELECT id, tokens FROM search_chunks WHERE id BETWEEN ? AND ? AND tokens IS NOT NULL',
-      params: [firstChunkId, firstChunkId + chunks.length - 1]
+      sql: `INSERT INTO search_chunk_index (rowid, tokens)
+        SELECT id, tokens FROM search_chunks WHERE id BETWEEN ? AND ? AND tokens IS NOT NULL AND EXISTS (SELECT 1 ${FROM_ATTEMPT})`,
+      params: [firstChunkId, firstChunkId + chunks.length - 1, rowId]
     }
   ]
 }
