@@ -13,21 +13,18 @@ const HAS_SUBTITLE_EXTENSION_SQL = "extension IN ('srt', 'vtt', 'ass', 'ssa')"
 const NON_VAULT_SUBTITLES_SQL = `SELECT * FROM non_vault_files WHERE type_group = 'text' AND ${HAS_SUBTITLE_EXTENSION_SQL}`
 const VAULT_SUBTITLES_SQL = `SELECT * FROM files WHERE directory_id IN (SELECT id FROM directories WHERE is_vault = 1) AND ${HAS_SUBTITLE_EXTENSION_SQL}`
 
-async function listLinkedFiles (library, videoFile, includedFileId) {
+async function listLinkedFiles (library, videoFile) {
   const rows = await library.database.query(
-    `SELECT * FROM files
-     WHERE id IN (SELECT subtitle_file_id FROM subtitle_links WHERE video_file_id = ? UNION SELECT ?) AND is_vault = ?
-     ORDER BY sort_key`,
-    [videoFile.id, includedFileId, Number(videoFile.isVault)]
+    'SELECT files.* FROM subtitle_links JOIN files ON files.id = subtitle_file_id WHERE video_file_id = ? ORDER BY sort_key',
+    [videoFile.id]
   )
   return rows.map(toFile)
 }
 
 // Returns [{ file, language, role, title, delayMs, encoding }]: siblings first, then the loaded files.
-// `includedFileId` is the file being shown, which stays listed when a rename or move ends its match with the video.
-export async function listSubtitles (library, { videoFile, includedFileId = null }) {
+export async function listSubtitles (library, { videoFile }) {
   const subtitles = await findSiblingSubtitles(library, { videoFile })
-  for (const file of await listLinkedFiles(library, videoFile, includedFileId)) {
+  for (const file of await listLinkedFiles(library, videoFile)) {
     if (!subtitles.some(subtitle => subtitle.file.id === file.id)) subtitles.push({ file, ...parseStandaloneName(file.name) })
   }
   const settingsByFileId = await getSubtitleSettings(library, { fileIds: subtitles.map(subtitle => subtitle.file.id) })

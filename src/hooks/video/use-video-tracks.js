@@ -21,12 +21,17 @@ export function useVideoTracks ({ file, media, initialChoices, initialSubtitles 
   const [deviceLanguage] = useState(getDeviceLanguage)
   const [choices, setChoices] = useState(initialChoices)
   const [settingsByFileId, setSettingsByFileId] = useState({})
-  const [shownFileId, setShownFileId] = useState(null)
+  const [shownSubtitle, setShownSubtitle] = useState(null)
   const [saveTrackChoice] = useSaveTrackChoiceMutation()
   const [saveSubtitleSettings] = useSaveSubtitleSettingsMutation()
   // Tags only refine the labels and defaults, so a container without a tag reader plays without them.
   const { data: tagTracks = NO_TRACKS } = useGetTagTracksQuery({ videoFile: file })
-  const { data: subtitles = initialSubtitles } = useListSubtitlesQuery({ videoFile: file, includedFileId: shownFileId })
+  const { data: listedSubtitles = initialSubtitles } = useListSubtitlesQuery({ videoFile: file })
+  // The file being shown stays listed when renaming or moving the video ends their match.
+  const subtitles = useMemo(() => {
+    const isUnlisted = shownSubtitle && !listedSubtitles.some(listed => listed.file.id === shownSubtitle.file.id)
+    return isUnlisted ? [...listedSubtitles, shownSubtitle] : listedSubtitles
+  }, [listedSubtitles, shownSubtitle])
 
   const audioTracks = useMemo(() => describeAudioTracks({ engineTracks: media?.audioTracks ?? NO_TRACKS, tagTracks }), [media, tagTracks])
   const subtitleTracks = useMemo(() => describeSubtitleTracks({ subtitles, engineTracks: media?.textTracks ?? NO_TRACKS, tagTracks }), [media, subtitles, tagTracks])
@@ -36,7 +41,7 @@ export function useVideoTracks ({ file, media, initialChoices, initialSubtitles 
     ? null
     : selectSubtitleTrack({ tracks: subtitleTracks, choice: choices.subtitle, audioLanguage: audioTrack?.language, deviceLanguage })
   const subtitle = subtitleTrack?.subtitle ? { ...subtitleTrack.subtitle, ...settingsByFileId[subtitleTrack.subtitle.file.id] } : null
-  if (subtitle && subtitle.file.id !== shownFileId) setShownFileId(subtitle.file.id)
+  if (subtitle && subtitle.file.id !== shownSubtitle?.file.id) setShownSubtitle(subtitleTrack.subtitle)
 
   const reportFailure = request => request.unwrap().catch(error => dispatch(showErrorToast(error)))
 

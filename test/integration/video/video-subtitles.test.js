@@ -63,6 +63,15 @@ test('the subtitles stay when the video is renamed', async () => {
   expect(await findCue()).toHaveTextContent('Second')
 })
 
+test('a file loaded from the library replaces the sibling', async () => {
+  const { engine } = await renderVideoPlayer({ files: [VIDEO, SRT, { name: 'download.srt', content: createSrt([[1000, 3000, 'Loaded']]) }] })
+  await engine.reportPosition(1100)
+  await pressButton(/^Subtitles:/)
+  await pressButton('Load subtitle file…')
+  await pressButton(/^download.srt/)
+  await waitFor(async () => expect(await findCue()).toHaveTextContent('Loaded'))
+})
+
 test('a dialogue search result opens with its subtitle file, at its delayed time', async () => {
   async function prepare ({ library, files }) {
     await saveSubtitleSettings(library, { subtitleFileId: files[2].id, delayMs: 500, encoding: null })
