@@ -1,5 +1,6 @@
 // Font families and text variants. Each family is both a file name (Android) and a PostScript name (iOS).
 
+// The bold file has its own family name: within one family, iOS resolves both names ending in Regular to one face.
 export const fonts = {
   regular: 'CommitMono-400Regular',
   bold: 'CommitMono-600Regular',

@@ -29,6 +29,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
   drawing: { marginBottom: spacing.xl },
   title: { textAlign: 'center', textTransform: 'uppercase' },
-  message: { maxWidth: 320, marginTop: spacing.lg, textAlign: 'center', fontSize: 14, lineHeight: 22 },
+  message: { maxWidth: 296, marginTop: spacing.lg, textAlign: 'center', fontSize: 14, lineHeight: 22 },
   actions: { alignItems: 'center', gap: spacing.sm, marginTop: spacing.xl }
 })
