@@ -2,7 +2,7 @@ import { pickFiles, seedDirectory } from '#dev/automation/files.js'
 import {
   browseTo, chooseAddOption, chooseItemAction, chooseOption, getButton, getDialog, getRow, getRowNames, selectItems, submitName
 } from '#dev/automation/organize.js'
-import { VAULT_DIRECTORY_ID, ROOT_DIRECTORY_ID } from '#src/core/library/system-directories.js'
+import { ROOT_DIRECTORY_ID, VAULT_DIRECTORY_ID } from '#src/core/library/system-directories.js'
 import {
   executeStatements, expectRowNames, queryDatabase, seedCollection, seedFileRows, seedNamedFiles, selectNumbers
 } from '#test/support/chromium/listing.js'
@@ -78,6 +78,14 @@ test('an invalid name keeps the rename dialog open until it is corrected', async
   await expectRowNames(page, ['b.bin'])
 })
 
+test('typing in the rename dialog replaces the stem and keeps the extension', async () => {
+  const page = await openWithFiles(['draft.bin'])
+  await chooseItemAction(page, 'draft.bin', 'Rename')
+  await getButton(page, 'Cancel').tap({ trial: true })
+  await page.keyboard.type('final\n')
+  await expectRowNames(page, ['final.bin'])
+})
+
 test('the picker copies into a directory that it has just created', async () => {
   const page = await openWithFiles(['a.bin'])
   await chooseItemAction(page, 'a.bin', 'Copy')
@@ -114,6 +122,19 @@ test('"Move out of vault" returns a file to Browse', async () => {
 
   await browseTo(page, 'Inbox')
   await expectRowNames(page, ['a.bin'])
+})
+
+test('locking the vault ends multi-select and closes its menu', async () => {
+  const { page } = await openApp()
+  await enableVault(page)
+  await seedNamedFiles(page, ['secret.bin'], { directoryId: VAULT_DIRECTORY_ID })
+  await browseTo(page, 'Vault')
+  await chooseItemAction(page, 'secret.bin', 'Select')
+  await getButton(page, 'More').tap()
+  await page.evaluate(() => window.sheaf.controls.setAppState('background'))
+
+  await page.getByRole('tab', { name: 'Browse' }).waitFor()
+  expect(await page.getByText(/secret|1 selected|1 item/).count()).toBe(0)
 })
 
 test('a failed import names its files and the reason', async () => {

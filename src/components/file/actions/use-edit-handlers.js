@@ -5,6 +5,7 @@ import { useDispatch } from 'react-redux'
 import { describeContents } from '#src/components/file/item-details.js'
 import { useOverlays } from '#src/components/overlay/use-overlays.js'
 import { formatCount, formatSize } from '#src/core/formats/format-values.js'
+import { splitExtension } from '#src/core/library/names.js'
 import { getSelectionTotals } from '#src/core/library/totals.js'
 import { useLibrary } from '#src/hooks/use-library.js'
 import { compressSelection } from '#src/store/archive/operations.js'
@@ -31,6 +32,7 @@ export function useEditHandlers () {
       title: kind === 'file' ? 'Rename file' : 'Rename folder',
       label: 'Name',
       initialValue: name,
+      initialSelection: { start: 0, end: (kind === 'file' ? splitExtension(name).stem : name).length },
       confirmLabel: 'Rename',
       onSubmit: nextName => renameItem({ kind, id, name: nextName }).unwrap()
     })
