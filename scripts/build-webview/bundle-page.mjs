@@ -40,12 +40,13 @@ function wrapChunk ({ fileName, code, imports, dynamicImports }) {
   return `defineChunk({name:"${fileName}",dependencyNames:${JSON.stringify(imports)},factory:function(exports,require,importChunk){${body}\n}})`
 }
 
-// Only the inline script runs, and the scripts that it loads. Nothing can be fetched, framed or submitted.
+// Only the inline script runs, and the scripts that it loads; data: is for the Worker's chunks.
+// Nothing can be fetched, framed or submitted.
 function createContentSecurityPolicy (script) {
   const scriptHash = createHash('sha256').update(script).digest('base64')
   return [
     "default-src 'none'",
-    `script-src 'sha256-${scriptHash}' 'strict-dynamic' blob:`,
+    `script-src 'sha256-${scriptHash}' 'strict-dynamic' data:`,
     'worker-src blob:',
     "style-src 'unsafe-inline'",
     'img-src data: blob:',

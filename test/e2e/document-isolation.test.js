@@ -53,10 +53,11 @@ function createWordFile () {
 }
 
 async function tapLinks (page, frame) {
-  await frame.getByText('script link').tap()
   await frame.getByText('web link').tap()
   await page.getByText(`${serverUrl}/link`).waitFor()
   await getButton(page, 'Cancel').tap()
+  await frame.getByText('script link').tap()
+  await page.getByText('Only web and email links can be opened.').first().waitFor()
 }
 
 async function expectNoEffect (page, frame) {
@@ -70,10 +71,12 @@ async function expectNoEffect (page, frame) {
 }
 
 test('a Markdown file runs nothing and requests nothing', async () => {
-  const { page } = await openApp()
+  const { page, problems } = await openApp()
   const frame = await openDocument(page, { name: 'a.md', content: createMarkdown() })
   await tapLinks(page, frame)
   await expectNoEffect(page, frame)
+  // Chromium reports each event handler attribute while the sanitizer parses it.
+  expect(problems.splice(0).filter(problem => !problem.includes('inline event handler violates'))).toEqual([])
 })
 
 test('a DOCX file runs nothing and requests nothing, in either view', async () => {

@@ -44,7 +44,3 @@ export function createChunkLoader (executeScript) {
 
   return { importChunk, getChunkSource }
 }
-
-export function createScriptUrl (source) {
-  return URL.createObjectURL(new Blob([source], { type: 'text/javascript' }))
-}

@@ -4,10 +4,9 @@ import { AppError } from '#src/core/errors.js'
 import { createChannel } from '#src/core/offline-page/channel.js'
 import { DEFAULT_TIMEOUT_MS } from '#src/core/offline-page/limits.js'
 import { withTimeout } from '#src/core/offline-page/with-timeout.js'
-import { createScriptUrl } from './chunk-loader.js'
 
 export function createOperationRunner ({ chunkLoader, workerSource }) {
-  const workerUrl = createScriptUrl(workerSource)
+  const workerUrl = URL.createObjectURL(new Blob([workerSource], { type: 'text/javascript' }))
   let connection = null
 
   function stopWorker (error) {

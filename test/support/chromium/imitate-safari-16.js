@@ -27,8 +27,6 @@ function removeNewerBuiltIns () {
 
 removeNewerBuiltIns()
 
-self.Worker = class extends Worker {
-  constructor (url) {
-    super(URL.createObjectURL(new Blob([`(${removeNewerBuiltIns})(); importScripts('${url}')`], { type: 'text/javascript' })))
-  }
-}
+// The page starts its Worker from a script blob.
+const { createObjectURL } = URL
+URL.createObjectURL = blob => createObjectURL(blob.type === 'text/javascript' ? new Blob([`(${removeNewerBuiltIns})();`, blob], blob) : blob)

@@ -16,6 +16,9 @@ html, body { height: 100%; margin: 0; overflow: hidden; }
 /* The virtual list keeps its own scroll position. */
 .scroller { position: relative; height: 100%; overflow: auto; overflow-anchor: none; overscroll-behavior: contain; }
 
+/* A tap acts at once, without the wait for a double tap. */
+a, .cell { touch-action: manipulation; }
+
 .scroll-handle { position: fixed; right: 0; z-index: 9; width: 44px; height: 56px; opacity: 0; pointer-events: none; touch-action: none; transition: opacity 150ms; }
 .scroll-handle.visible { opacity: 1; pointer-events: auto; }
 .scroll-handle::after { content: ''; position: absolute; inset: 6px 0 6px auto; width: 8px; background: var(--textTertiary); }

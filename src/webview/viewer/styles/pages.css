@@ -11,3 +11,6 @@
 .slide-frame { width: var(--slide-width); height: var(--slide-height); }
 .slide-frame > * { transform: scale(var(--scale)); transform-origin: 0 0; }
 .slide-number { width: var(--slide-width); margin: 0 auto; padding: 6px 0 4px; font: 0.75rem/1.4 var(--mono); color: var(--textTertiary); }
+
+/* The outline must survive the scaling. */
+:is(.page-frame, .slide-frame) mark.match.current { box-shadow: 0 0 0 3px var(--accent); }
