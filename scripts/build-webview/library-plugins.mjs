@@ -6,8 +6,8 @@ import { pathToFileURL } from 'node:url'
 const UNUSED_MODULE_PATTERN = /^(fs|path|yauzl|saxes)$/
 const EMPTY_MODULE_ID = '\0empty'
 
-// Safari before 16.4 has no lookbehind assertions. officeparser compiles these three patterns while it loads, for
-// attachment paths, LaTeX in Markdown and "page N of M" labels; none of them affects the text or HTML that the page uses.
+// Safari before 16.4 has no lookbehind assertions. officeparser compiles these patterns while it loads, for
+// LaTeX image paths, maths in Markdown and page labels in PDFs, none of which the page gives it.
 const LOAD_TIME_LOOKBEHINDS = [
   [' (?! ))*', '(?<! )'],
   ['(?<mathInline>[^$\\n]+?)', '(?<!\\s)'],
@@ -44,7 +44,7 @@ const officeParserPlugin = {
     filter: { id: /officeparser\.browser\.slim/ },
     handler: code => LOAD_TIME_LOOKBEHINDS.reduce((result, [context, lookbehind]) => {
       if (!result.includes(context + lookbehind)) throw new Error(`officeparser no longer contains the pattern ${context}${lookbehind}`)
-      return result.replace(context + lookbehind, () => context)
+      return result.replaceAll(context + lookbehind, () => context)
     }, code)
   }
 }

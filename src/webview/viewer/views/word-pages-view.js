@@ -26,6 +26,7 @@ function preparePage (page) {
   for (const element of page.querySelectorAll('p[style], span[style]')) element.style.cssText = correctWordStyles(element.style.cssText)
   // docx-preview puts a text box inside its outline, where SVG does not draw it.
   for (const textBox of page.querySelectorAll(':is(rect, ellipse) > foreignObject')) textBox.parentNode.after(textBox)
+  for (const linkedImage of page.querySelectorAll('img:not([src^="data:"])')) linkedImage.remove()
   disarmLinks(page)
   return createElement('div', { className: 'page-frame' }, [page])
 }
