@@ -22,6 +22,7 @@ const FAULTS = [
   ['a JavaScript call with an extra argument', 'native-methods', 'src/platform/monotonic-clock.js', 'SheafClock.getTimeMs()', 'SheafClock.getTimeMs(1)', /SheafClock\.getTimeMs with 1 arguments/],
   ['a Swift selector that differs from its export', 'native-methods', 'ios/Sheaf/Modules/ClockModule.swift', 'reject:', 'rejecter:', /SheafClock\.getTimeMs .* on ios/],
   ['a missing FTS5 flag on Android', 'fts5', 'android/gradle.properties', 'nitroSqliteFlags', '# nitroSqliteFlags', /gradle\.properties: nitroSqliteFlags lacks/],
+  ['SQLite flags that are not a CMake list', 'fts5', 'android/gradle.properties', '=1;-D', '=1 -D', /lacks -DSQLITE_ENABLE_FTS5=1[^]*lacks -DSQLITE_TEMP_STORE=3/],
   ['a missing FTS5 flag on iOS', 'fts5', 'ios/Podfile', "'SQLITE_ENABLE_FTS5=1'", '', /Podfile: target RNNitroSQLite lacks/],
   ['INTERNET declared in the release manifest', 'release-manifest', RELEASE_MANIFEST_PATH, 'INTERNET" tools:node="remove"', 'INTERNET"', /INTERNET from android\/app\/src\/release/],
   ['INTERNET merged in from a library', 'release-manifest', RELEASE_MANIFEST_PATH, /.*permission\.INTERNET.*/, '', /INTERNET from node_modules\/react-native-blob-util/],
