@@ -9,5 +9,7 @@
     </cloud-backup>
     <device-transfer>
         <include domain="file" path="store" />
+        <!-- The settings. Without them the vault would arrive disabled, and its files hidden. -->
+        <include domain="file" path="mmkv" />
     </device-transfer>
 </data-extraction-rules>
