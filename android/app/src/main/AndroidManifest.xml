@@ -50,11 +50,13 @@
         <!--
             The next two components use Android's SQLite, and so run in their own process:
             a second copy of SQLite in the app's process would defeat its file locks.
+            Each share has its own task, which stays in Recents until it finishes, so that the user can return to a long copy.
         -->
         <activity
             android:name=".share.ShareActivity"
+            android:autoRemoveFromRecents="true"
             android:configChanges="density|fontScale|keyboard|keyboardHidden|locale|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
-            android:excludeFromRecents="true"
+            android:documentLaunchMode="always"
             android:exported="true"
             android:process=":store"
             android:taskAffinity=""
