@@ -5,33 +5,42 @@ import { throwIfCancelled } from '#src/core/errors.js'
 
 import { computeSampleHash } from './sample-hash.js'
 
-const hasMatch = condition => `EXISTS (
-  SELECT 1 FROM non_vault_files AS other WHERE other.size_bytes = file.size_bytes AND other.row_id != file.row_id AND ${condition}
-)`
-
+// A stage fills `column` for the files that equal another file in all of matchColumns.
 // A batch is read concurrently. A native hash cannot be cancelled, so that stage keeps few in flight.
 const STAGES = [
   {
     name: 'sampling',
     column: 'sample_hash',
     batchSize: 32,
-    isPending: `sample_hash IS NULL AND ${hasMatch('1')}`,
+    matchColumns: ['size_bytes'],
     computeHash: computeSampleHash
   },
   {
     name: 'hashing',
     column: 'sha256',
     batchSize: 2,
-    isPending: `sample_hash IS NOT NULL AND sha256 IS NULL AND ${hasMatch('other.sample_hash = file.sample_hash')}`,
+    matchColumns: ['size_bytes', 'sample_hash'],
     computeHash: (fileSystem, { path }) => fileSystem.hashFile(path)
   }
 ]
 
+async function countPendingFiles (database, { column, matchColumns }) {
+  const [{ pendingCount }] = await database.query(
+    `SELECT coalesce(sum(unhashed_count), 0) AS pendingCount FROM (
+      SELECT sum(${column} IS NULL) AS unhashed_count FROM non_vault_files
+        WHERE size_bytes > 0 AND ${matchColumns.at(-1)} IS NOT NULL GROUP BY ${matchColumns} HAVING count(*) > 1
+    )`
+  )
+  return pendingCount
+}
+
 // Largest first, where the most space is. The key also steps past files that could not be read.
 function selectBatch (database, stage, afterRow) {
+  const isMatch = stage.matchColumns.map(column => `other.${column} = file.${column}`).join(' AND ')
   return database.query(
     `SELECT row_id, size_bytes, relative_path FROM non_vault_files AS file
-      WHERE size_bytes > 0 AND (size_bytes, row_id) < (?, ?) AND ${stage.isPending}
+      WHERE size_bytes > 0 AND (size_bytes, row_id) < (?, ?) AND ${stage.column} IS NULL
+        AND EXISTS (SELECT 1 FROM non_vault_files AS other WHERE ${isMatch} AND other.row_id != file.row_id)
       ORDER BY size_bytes DESC, row_id DESC LIMIT ?`,
     [afterRow?.size_bytes ?? Number.MAX_SAFE_INTEGER, afterRow?.row_id ?? 0, stage.batchSize]
   )
@@ -48,9 +57,7 @@ async function hashBatch ({ database, fileSystem, paths }, stage, rows) {
 }
 
 async function runStage (library, stage, { signal, onProgress }) {
-  const [{ totalCount }] = await library.database.query(
-    `SELECT count(*) AS totalCount FROM non_vault_files AS file WHERE size_bytes > 0 AND ${stage.isPending}`
-  )
+  const totalCount = await countPendingFiles(library.database, stage)
   let completedCount = 0
   let unreadableCount = 0
   let rows = totalCount > 0 ? await selectBatch(library.database, stage) : []

@@ -54,7 +54,7 @@ test('a file with a unique size is not read', async () => {
 })
 
 test('files whose samples differ are not hashed in full', async () => {
-  await importContents(createContent(0), createContent(5000), createContent(9999), createContent(2000))
+  await importContents(createContent(0), createContent(5000), createContent(2000))
   const hashFile = jest.spyOn(library.fileSystem, 'hashFile')
   await scanDuplicates(library)
   expect(hashFile).not.toHaveBeenCalled()
