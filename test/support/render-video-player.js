@@ -1,6 +1,6 @@
 // Renders the app on a video, with a MediaView that records its props and lets the test send the engine's events.
 
-import { act, configure, render, waitFor } from '@testing-library/react-native'
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native'
 import { useEffect } from 'react'
 
 import { App } from '#src/app.js'
@@ -20,6 +20,11 @@ export const LOAD_EVENT = {
   videoSize: { width: 1280, height: 720 },
   audioTracks: [{ id: 1, name: 'Track 1 - [English]' }, { id: 2, name: 'Commentary - [English]' }],
   textTracks: [{ id: 3, name: 'Track 1 - [French]' }]
+}
+
+export async function pressButton (label) {
+  const button = await screen.findByLabelText(label)
+  await act(async () => { fireEvent.press(button) })
 }
 
 const hasPendingQuery = store => Object.values(store.getState()[api.reducerPath].queries).some(query => query.status === 'pending')

@@ -5,12 +5,10 @@ import { moveItems } from '#src/core/library/move-items.js'
 import { updateFileMetadata } from '#src/core/library/update-file-metadata.js'
 import { lockVault, unlockVault } from '#src/store/vault/thunks.js'
 import { createTestDirectory } from '#test/support/create-test-library.js'
-import { DURATION_MS, LOAD_EVENT, renderVideoPlayer } from '#test/support/render-video-player.js'
+import { DURATION_MS, LOAD_EVENT, pressButton, renderVideoPlayer } from '#test/support/render-video-player.js'
 
 const FILM = [{ name: 'Film.mkv' }]
 const EPISODES = [{ name: 'Show S01E01.mkv' }, { name: 'Show S01E02.mkv' }]
-
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }))
 
 test('saves the position during playback', async () => {
   const { engine, files, library } = await renderVideoPlayer({ files: FILM })

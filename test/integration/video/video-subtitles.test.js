@@ -1,19 +1,19 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 
 import { Timeline } from '#src/components/player/timeline.js'
 import { SubtitleOverlay } from '#src/components/video/stage/subtitle-overlay.js'
 import { TranscriptLine } from '#src/components/video/transcript/transcript-line.js'
 import { renameItem } from '#src/core/library/rename-item.js'
 import { saveSubtitleSettings } from '#src/core/subtitles/subtitle-settings.js'
-import { LOAD_EVENT, renderVideoPlayer } from '#test/support/render-video-player.js'
+import { LOAD_EVENT, pressButton, renderVideoPlayer } from '#test/support/render-video-player.js'
 import { createAssScript, createSrt } from '#test/support/subtitle-fixtures.js'
 
 const VIDEO = { name: 'Film.mkv' }
 const SRT = { name: 'Film.en.srt', content: createSrt([[1000, 3000, 'First'], [4000, 6000, 'Second'], [7000, 9000, 'Third']]) }
 const createAssFile = text => ({ name: 'Film.ass', content: createAssScript(text) })
 
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }))
-const findCue = () => screen.findByTestId('subtitle-cue', { includeHiddenElements: true })
+const getCue = () => screen.getByTestId('subtitle-cue', { includeHiddenElements: true })
+const findCue = () => waitFor(getCue)
 const readEngineScript = ({ engine, library }) => Buffer.from(library.fileSystem.getBytes(engine.props.subtitlePath)).toString()
 
 // Runs `action` and returns, for each element that it rendered, the nearest of `componentTypes` above it (null for none).
@@ -69,7 +69,7 @@ test('a file loaded from the library replaces the sibling', async () => {
   await pressButton(/^Subtitles:/)
   await pressButton('Load subtitle file…')
   await pressButton(/^download.srt/)
-  await waitFor(async () => expect(await findCue()).toHaveTextContent('Loaded'))
+  await waitFor(() => expect(getCue()).toHaveTextContent('Loaded'))
 })
 
 test('a dialogue search result opens with its subtitle file, at its delayed time', async () => {
@@ -88,7 +88,7 @@ test('a chosen encoding decodes the file again', async () => {
   await pressButton(/^Subtitles:/)
   await pressButton(/^Encoding/)
   await pressButton('Greek, WINDOWS-1253')
-  await waitFor(async () => expect(await findCue()).toHaveTextContent('Δΰ'))
+  await waitFor(() => expect(getCue()).toHaveTextContent('Δΰ'))
 })
 
 test('the delay is disabled for a built-in track, with the reason', async () => {

@@ -39,5 +39,5 @@ export function TrackSheet ({ player, preferences, actions, tab, isSidePanel, he
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexGrow: 1, marginHorizontal: spacing.page, marginBottom: spacing.sm }
+  tabs: { flexGrow: 1, flexShrink: 1, marginHorizontal: spacing.page, marginBottom: spacing.sm }
 })

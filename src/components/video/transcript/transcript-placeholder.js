@@ -12,9 +12,9 @@ const SKELETON_WIDTHS = ['58%', '74%', '46%', '66%']
 
 function describeAbsence ({ tracks, subtitles }) {
   if (subtitles.error) return { title: 'Unreadable subtitles', message: subtitles.error.userMessage }
-  if (tracks.subtitleTrack) return { title: 'No transcript', message: 'Built-in subtitles have no transcript. A subtitle file lets you read along and search.' }
+  if (tracks.subtitleTrack) return { title: 'No transcript', message: 'Only subtitle files have one, not built-in subtitles.' }
   if (tracks.subtitleTracks.length > 0) return { title: 'Subtitles are off', message: 'Choose a subtitle file to read along and search.' }
-  return { title: 'No subtitles', message: 'Load a subtitle file to read along, search the dialogue and jump to a line.' }
+  return { title: 'No subtitles', message: 'Load a subtitle file to read along and search.' }
 }
 
 export function TranscriptPlaceholder ({ player, actions }) {
@@ -45,7 +45,7 @@ export function TranscriptPlaceholder ({ player, actions }) {
 const styles = StyleSheet.create({
   skeleton: { flex: 1, overflow: 'hidden' },
   skeletonLine: { height: 44, flexDirection: 'row', alignItems: 'center', gap: spacing.lg, paddingHorizontal: spacing.page },
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
   title: { textAlign: 'center', textTransform: 'uppercase' },
   message: { maxWidth: 320, marginBottom: spacing.xs, textAlign: 'center' }
 })
