@@ -1,12 +1,13 @@
 // Cuts short, highlighted excerpts from original text. An excerpt is { text, ranges }.
 
+import { splitExtension } from '#src/core/library/names.js'
+
 import { findTermMatches, mergeMatches } from './find-match-ranges.js'
 import { isUnspacedWord } from './tokenize-text.js'
 
 // With this much before it, the hit is still on the second line of a 320 pt screen.
 const LEADING_LENGTH = 24
 const EXCERPT_LENGTH = 60
-const EXTENSION_PATTERN = /(\.\w{1,10})?$/
 const MAX_WORD_LENGTH = 12
 const MAX_CANDIDATES_PER_TERM = 50
 const ELLIPSIS = '…'
@@ -74,7 +75,6 @@ export function buildSnippet (chunk, terms) {
 // A long name is cut around its first match, and keeps its extension.
 export function highlightName (name, terms) {
   if (name.length <= EXCERPT_LENGTH) return highlightText(name, terms)
-  const suffixOffset = name.search(EXTENSION_PATTERN)
-  const stem = name.slice(0, suffixOffset)
-  return highlightText(cutExcerpt(stem, selectHit(findTermMatches(stem, terms, 1), 1)) + name.slice(suffixOffset), terms)
+  const { stem } = splitExtension(name)
+  return highlightText(cutExcerpt(stem, selectHit(findTermMatches(stem, terms, 1), 1)) + name.slice(stem.length), terms)
 }

@@ -3,7 +3,7 @@
 import { foldText } from './fold-text.js'
 import { NGRAM_LENGTH, WORD_PATTERN, isUnspacedWord, listNgrams, truncateToken } from './tokenize-text.js'
 
-export const MIN_QUERY_LENGTH = 2
+const MIN_QUERY_LENGTH = 2
 export const MAX_QUERY_LENGTH = 255
 
 export const isSearchableQuery = query => Array.from(query.trim()).length >= MIN_QUERY_LENGTH

@@ -1,7 +1,8 @@
 import { deleteItems } from '#src/core/library/delete-items.js'
+import { VAULT_DIRECTORY_ID } from '#src/core/library/system-directories.js'
 import { eraseDeletedTokens } from '#src/core/search/erase-deleted-tokens.js'
 import { importTestFile } from '#test/support/create-test-library.js'
-import { createIndexedLibrary, indexAllFiles, listContentMatches } from '#test/support/search-helpers.js'
+import { createIndexedLibrary, indexAllFiles, listContentMatches, moveFile } from '#test/support/search-helpers.js'
 
 const buildDistinctWords = (wordCount, suffix) => Array.from({ length: wordCount }, (_, index) => `${index.toString(36)}${suffix}`).join(' ')
 
@@ -44,4 +45,9 @@ test('turns secure-delete on again', async () => {
   await eraseDeletedTokens(library)
   await deleteFile(files[1])
   expect(containsText('xotic')).toBe(false)
+})
+
+test('a large file\'s tokens are gone when its move to the vault returns', async () => {
+  await moveFile(library, files[0], VAULT_DIRECTORY_ID)
+  expect(containsText('zzyva')).toBe(false)
 })

@@ -23,7 +23,7 @@ const createFtsTable = (tableName, prefixLengths) => `CREATE VIRTUAL TABLE ${tab
 
 const tables = [
   createFtsTable('search_name_index', '1 2 3 4'),
-  createFtsTable('search_text_index', '1 2 3'),
+  createFtsTable('search_text_index', '1 2 3 4'),
   createFtsTable('search_chunk_index', '2 3'),
   ...listSecureDeleteSettings(true),
   'CREATE TABLE search_texts (file_row_id INTEGER PRIMARY KEY, tokens TEXT NOT NULL)',
