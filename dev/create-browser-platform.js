@@ -23,7 +23,7 @@ export async function createBrowserPlatform ({ os }) {
     documentPicker: createBrowserDocumentPicker({ fileSystem }),
     photoPicker: createBrowserPhotoPicker({ fileSystem }),
     shareSheet: createBrowserShareSheet({ fileSystem }),
-    thumbnailer: createBrowserThumbnailer({ fileSystem }),
+    thumbnailer: createBrowserThumbnailer({ fileSystem, os }),
     ImageView: createImageView({ fileSystem }),
     MediaView: createMediaView({ fileSystem }),
     PdfView: createPdfView({ fileSystem }),

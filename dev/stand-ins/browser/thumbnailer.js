@@ -7,14 +7,18 @@ import { openPdfDocument, renderPdfPage } from './pdf/pdf-document.js'
 
 // A video often starts on a black frame.
 const FRAME_POSITION_RATIO = 0.1
+const CONTAINERS_MISSING_ON_ANDROID = ['avi', 'flv', 'asf']
 
 async function decodeImage (bytes) {
   const bitmap = await createImageBitmap(new Blob([bytes]))
   return { frame: bitmap, width: bitmap.width, height: bitmap.height, durationMs: null }
 }
 
-async function decodeVideo (bytes) {
+async function decodeVideo (bytes, { os }) {
   const { format } = await probeMedia(bytes)
+  if (os === 'android' && CONTAINERS_MISSING_ON_ANDROID.includes(format?.format_name)) {
+    throw new Error(`decodeVideo: MediaMetadataRetriever does not read container ${format.format_name}`)
+  }
   const durationSeconds = Number(format?.duration) || 0
   const frameBytes = await convertMedia(bytes, {
     inputArguments: ['-ss', String(durationSeconds * FRAME_POSITION_RATIO)],
@@ -24,7 +28,7 @@ async function decodeVideo (bytes) {
   return { ...await decodeImage(frameBytes), durationMs: Math.round(durationSeconds * 1000) || null }
 }
 
-async function decodePdf (bytes, maxSizePx) {
+async function decodePdf (bytes, { maxSizePx }) {
   const pdfDocument = await openPdfDocument(bytes)
   try {
     const frame = await renderPdfPage(pdfDocument, { pageNumber: 1, widthPx: maxSizePx })
@@ -48,10 +52,10 @@ async function encodeJpeg (frame, maxSizePx) {
   return new Uint8Array(await blob.arrayBuffer())
 }
 
-export function createBrowserThumbnailer ({ fileSystem }) {
+export function createBrowserThumbnailer ({ fileSystem, os }) {
   return {
     async createThumbnail ({ sourcePath, kind, outputPath, maxSizePx }) {
-      const { frame, ...metadata } = await DECODERS[kind](fileSystem.getBytes(sourcePath), maxSizePx)
+      const { frame, ...metadata } = await DECODERS[kind](fileSystem.getBytes(sourcePath), { maxSizePx, os })
       await fileSystem.writeBytes(outputPath, await encodeJpeg(frame, maxSizePx))
       return metadata
     }

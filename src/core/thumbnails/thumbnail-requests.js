@@ -4,7 +4,7 @@ import { createTaskQueue } from '#src/core/images/task-queue.js'
 
 import { ensureThumbnail } from './ensure-thumbnail.js'
 
-export const THUMBNAIL_CONCURRENCY = 3
+const THUMBNAIL_CONCURRENCY = 3
 const MAX_RECENT_RESULT_COUNT = 2000
 
 const thumbnailQueue = createTaskQueue({ concurrency: THUMBNAIL_CONCURRENCY })

@@ -18,6 +18,7 @@ const MAX_BITS_PER_PIXEL = 128
 // None, CCITT RLE, Group 3, Group 4, LZW, old JPEG, JPEG, Deflate, PackBits and old Deflate.
 const SUPPORTED_COMPRESSIONS = [1, 2, 3, 4, 5, 6, 7, 8, 32773, 32946]
 const PLANAR_CONFIGURATION_SEPARATE = 2
+const CMYK_INTERPRETATION = 5
 
 async function readPage (source, pageIndex) {
   const location = (await listTiffPages(source, pageIndex + 1))[pageIndex]
@@ -61,5 +62,7 @@ export async function decodeTiff (bytes, pageIndex = 0) {
   if (rgba.every(sample => sample === 0)) {
     throw new Error(`decodeTiff: photometric interpretation ${page.t262?.[0]} at ${page.t258?.[0]} bits is not supported`)
   }
+  // utif2 reads past the last pixel of a CMYK image and leaves it transparent.
+  if (page.t262?.[0] === CMYK_INTERPRETATION && page.t277?.[0] === 4) rgba[rgba.length - 1] = 255
   return { ...size, rgba, orientation: normalizeOrientation(page.t274?.[0]) }
 }

@@ -1,14 +1,12 @@
 // Converts TIFF and Radiance HDR, which Android cannot decode, to an upright JPEG (PNG when there is transparency).
 
-import { fromByteArray } from 'base64-js'
-
 import { getUprightSize, limitLongSide } from '#src/core/formats/image-size.js'
 
+import { createCanvas, encodeCanvas } from '../images/canvas.js'
 import { decodeRgbe } from '../images/decode-rgbe.js'
 import { decodeTiff } from '../images/decode-tiff.js'
 import { toneMapInPlace } from '../images/tone-map.js'
 
-const JPEG_QUALITY = 0.92
 // For each Exif orientation, the linear part [a, b, c, d] of the canvas transform that makes the image upright.
 const ORIENTATION_MATRICES = {
   1: [1, 0, 0, 1],
@@ -36,8 +34,7 @@ function hasTransparency (rgba) {
 async function drawUpright ({ rgba, width, height, orientation }, maxSizePx) {
   const bitmap = await createImageBitmap(new ImageData(new Uint8ClampedArray(rgba.buffer), width, height))
   const drawnSize = limitLongSide({ width, height }, maxSizePx)
-  const canvasSize = getUprightSize(drawnSize, orientation)
-  const canvas = new OffscreenCanvas(canvasSize.width, canvasSize.height)
+  const canvas = createCanvas(getUprightSize(drawnSize, orientation))
   const context = canvas.getContext('2d')
   context.imageSmoothingQuality = 'high'
   context.setTransform(...ORIENTATION_MATRICES[orientation], canvas.width / 2, canvas.height / 2)
@@ -50,7 +47,6 @@ async function drawUpright ({ rgba, width, height, orientation }, maxSizePx) {
 export async function rasterizeImage (bytes, { format, pageIndex, maxSizePx }) {
   const image = format === 'hdr' ? decodeHdr(bytes) : await decodeTiff(bytes, pageIndex)
   const canvas = await drawUpright(image, maxSizePx)
-  const blob = await canvas.convertToBlob({ type: hasTransparency(image.rgba) ? 'image/png' : 'image/jpeg', quality: JPEG_QUALITY })
-  const base64 = fromByteArray(new Uint8Array(await blob.arrayBuffer()))
-  return { base64, mimeType: blob.type, ...getUprightSize(image, image.orientation) }
+  const mimeType = hasTransparency(image.rgba) ? 'image/png' : 'image/jpeg'
+  return { ...encodeCanvas(canvas, mimeType), ...getUprightSize(image, image.orientation) }
 }

@@ -5,6 +5,7 @@ import { fromByteArray } from 'base64-js'
 
 import { scaleToLongSide } from '#src/core/formats/image-size.js'
 
+import { createCanvas, encodeCanvas } from '../images/canvas.js'
 import { getViewBoxSize } from '../images/svg-view-box.js'
 
 // The default object size of CSS, which WebKit reports as 0 for an image without dimensions.
@@ -27,8 +28,7 @@ export async function rasterizeSvg (bytes, { maxSizePx }) {
     width: image.naturalWidth || DEFAULT_SIZE.width,
     height: image.naturalHeight || DEFAULT_SIZE.height
   }
-  const canvas = Object.assign(document.createElement('canvas'), scaleToLongSide(size, maxSizePx))
+  const canvas = createCanvas(scaleToLongSide(size, maxSizePx))
   canvas.getContext('2d').drawImage(image, 0, 0, canvas.width, canvas.height)
-  const [, base64] = canvas.toDataURL('image/png').split(',')
-  return { base64, mimeType: 'image/png', width: Math.ceil(size.width), height: Math.ceil(size.height) }
+  return { ...encodeCanvas(canvas, 'image/png'), width: Math.ceil(size.width), height: Math.ceil(size.height) }
 }

@@ -17,7 +17,7 @@ const OPERATIONS = {
   readOfficeText: { load: () => import('./read-office-text.js') },
   readSubtitles: { load: () => import('./read-subtitles.js') },
   readWorkbook: { load: () => import('./read-workbook.js') },
-  rasterizeImage: { load: () => import('./rasterize-image.js') },
+  rasterizeImage: { load: () => import('./rasterize-image.js'), requiresDom: true },
   rasterizeSvg: { load: () => import('./rasterize-svg.js'), requiresDom: true }
 }
 
