@@ -2,7 +2,7 @@
 
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 
-import { SUBTITLE_ENCODINGS } from '#src/core/subtitles/encodings.js'
+import { TEXT_ENCODINGS } from '#src/core/formats/text-encodings.js'
 
 import { OptionRow } from './option-row.js'
 
@@ -11,7 +11,7 @@ export function EncodingOptions ({ encoding, onChange, onBack }) {
     <>
       <OptionRow icon={ChevronLeft} label='Back to subtitles' color='textSecondary' onPress={onBack} />
       <OptionRow label='Automatic' isSelected={encoding === null} onPress={() => onChange(null)} />
-      {SUBTITLE_ENCODINGS.map(({ id, label }) => (
+      {TEXT_ENCODINGS.map(({ id, label }) => (
         <OptionRow key={id} label={label} value={id.toUpperCase()} isSelected={id === encoding} onPress={() => onChange(id)} />
       ))}
     </>

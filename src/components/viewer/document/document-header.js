@@ -12,7 +12,7 @@ import TextWrap from 'lucide-react-native/icons/text-wrap'
 import { IconButton } from '#src/components/common/icon-button.js'
 import { useOverlays } from '#src/components/overlay/use-overlays.js'
 import { formatCount, formatSize } from '#src/core/formats/format-values.js'
-import { SUBTITLE_ENCODINGS } from '#src/core/subtitles/encodings.js'
+import { TEXT_ENCODINGS } from '#src/core/formats/text-encodings.js'
 
 import { ViewerHeader } from '../viewer-header.js'
 
@@ -56,7 +56,7 @@ export function DocumentHeader ({ file, status, controller, onFind, style }) {
   const toggleWrap = () => controller.setWrap(!isWrapped)
 
   function showEncodings () {
-    const options = SUBTITLE_ENCODINGS.map(({ id, label }) => ({ label, value: id, isSelected: id === encoding, onSelect: () => controller.setEncoding(id) }))
+    const options = TEXT_ENCODINGS.map(({ id, label }) => ({ label, value: id, isSelected: id === encoding, onSelect: () => controller.setEncoding(id) }))
     showMenu({ title: 'Text encoding', options })
   }
 

@@ -1,6 +1,6 @@
-// The encodings offered when detection gets a subtitle file wrong. `id` is a WHATWG encoding label.
+// The encodings offered when detection gets a text or subtitle file wrong. `id` is a WHATWG encoding label.
 
-export const SUBTITLE_ENCODINGS = [
+export const TEXT_ENCODINGS = [
   { id: 'utf-8', label: 'Unicode' },
   { id: 'utf-16le', label: 'Unicode, 16-bit' },
   { id: 'windows-1256', label: 'Arabic' },
