@@ -25,7 +25,7 @@ export function SegmentedControl ({ label, options, value, onChange, isFullWidth
             style={[styles.target, isFullWidth && styles.fullWidthTarget]}
           >
             <View style={[styles.segment, index === 0 && styles.firstSegment, isSelected && styles.selectedSegment]}>
-              <Text variant={isFullWidth ? 'secondary' : 'meta'} color={isSelected ? 'surface' : 'text'} isBold={isSelected} style={styles.label}>
+              <Text variant={isFullWidth ? 'secondary' : 'meta'} color={isSelected ? 'surface' : 'text'} isBold={isSelected} maxFontSizeMultiplier={1.5} style={styles.label}>
                 {option.label}
               </Text>
             </View>
@@ -39,7 +39,7 @@ export function SegmentedControl ({ label, options, value, onChange, isFullWidth
 const useStyles = createStyles(({ colors }) => ({
   group: { flexDirection: 'row', maxWidth: '100%' },
   target: { flexShrink: 1, paddingVertical: 3 },
-  fullWidthTarget: { flex: 1 },
+  fullWidthTarget: { flexGrow: 1 },
   segment: {
     flexGrow: 1,
     alignItems: 'center',
