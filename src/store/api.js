@@ -14,3 +14,9 @@ export async function runLibraryOperation (operation, { extra }) {
 }
 
 export const api = createApi({ baseQuery: runLibraryOperation, tagTypes: ['Items'], endpoints: () => ({}) })
+
+/** Turns coreFunction(library, args) into an endpoint's `query`. */
+export const toQuery = coreFunction => args => library => coreFunction(library, args)
+
+/** An endpoint whose result depends on files or directories. */
+export const defineItemQuery = coreFunction => ({ query: toQuery(coreFunction), providesTags: ['Items'] })

@@ -42,7 +42,6 @@ export function createPaths ({ storeDirectory, cacheDirectory }) {
     getFilesDirectory: ({ isVault }) => isVault ? vaultDirectory : `${storeDirectory}/files`,
     getPendingDirectory: ({ isVault }) => `${getStoreRoot(isVault)}/pending-imports`,
     getStagingDirectory: ({ isVault }) => `${getStoreRoot(isVault)}/staging`,
-    getTemporaryDirectory: ({ isVault }) => `${getCacheRoot(isVault)}/temporary`,
     getThumbnailDirectory,
     getDerivedRoot,
     getDerivedDirectory,

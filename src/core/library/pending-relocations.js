@@ -20,7 +20,6 @@ async function relocateBytes (library, row) {
 
 // Erases what remains outside the vault: staged share copies, cached images, index tokens, and old pages in the write-ahead log.
 async function eraseTraces ({ database, fileSystem, paths, platform }) {
-  await fileSystem.remove(paths.getTemporaryDirectory({ isVault: false }))
   await fileSystem.remove(paths.getShareDirectory())
   await platform.imageCache.clear()
   await eraseDeletedTokens({ database })

@@ -20,7 +20,6 @@ async function clearStaleStaging (library, scope) {
 
 async function recoverScope (library, scope) {
   const { fileSystem, paths } = library
-  await fileSystem.remove(paths.getTemporaryDirectory(scope))
   // Listed before staging is read: a share that is gone by then has written the rows of all these files.
   const pendingEntries = await fileSystem.listDirectory(paths.getPendingDirectory(scope))
   const isShareRunning = await clearStaleStaging(library, scope)

@@ -3,7 +3,7 @@
 import { getFile } from '#src/core/library/get-items.js'
 import { loadAudioTags } from '#src/core/player/audio-tags.js'
 import { getListingName } from '#src/core/player/get-listing-name.js'
-import { api } from '#src/store/api.js'
+import { api, defineItemQuery } from '#src/store/api.js'
 
 async function getQueueEntry (library, { fileId }) {
   const file = await getFile(library, { fileId })
@@ -12,7 +12,7 @@ async function getQueueEntry (library, { fileId }) {
 
 export const { useGetListingNameQuery, useGetQueueEntryQuery } = api.injectEndpoints({
   endpoints: build => ({
-    getListingName: build.query({ query: args => library => getListingName(library, args), providesTags: ['Items'] }),
-    getQueueEntry: build.query({ query: args => library => getQueueEntry(library, args), providesTags: ['Items'] })
+    getListingName: build.query(defineItemQuery(getListingName)),
+    getQueueEntry: build.query(defineItemQuery(getQueueEntry))
   })
 })

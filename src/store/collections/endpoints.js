@@ -3,15 +3,14 @@
 import { addCollectionFiles, moveCollectionFile, removeCollectionFiles } from '#src/core/collections/collection-files.js'
 import { createCollection, deleteCollection, renameCollection } from '#src/core/collections/edit-collections.js'
 import { listCollections, requireCollection } from '#src/core/collections/get-collections.js'
-import { api } from '#src/store/api.js'
+import { api, defineItemQuery, toQuery } from '#src/store/api.js'
 
-const defineQuery = coreFunction => ({ query: args => library => coreFunction(library, args), providesTags: ['Items'] })
-const defineMutation = coreFunction => ({ query: args => library => coreFunction(library, args), invalidatesTags: ['Items'] })
+const defineMutation = coreFunction => ({ query: toQuery(coreFunction), invalidatesTags: ['Items'] })
 
 export const collectionsApi = api.injectEndpoints({
   endpoints: build => ({
-    listCollections: build.query(defineQuery(listCollections)),
-    getCollection: build.query(defineQuery(requireCollection)),
+    listCollections: build.query(defineItemQuery(listCollections)),
+    getCollection: build.query(defineItemQuery(requireCollection)),
     createCollection: build.mutation(defineMutation(createCollection)),
     renameCollection: build.mutation(defineMutation(renameCollection)),
     deleteCollection: build.mutation(defineMutation(deleteCollection)),

@@ -5,10 +5,7 @@ import { getAncestors, getDirectory, getFile, getFiles } from '#src/core/library
 import { listFileIds, listItems } from '#src/core/library/list-items.js'
 import { renameItem } from '#src/core/library/rename-item.js'
 import { getListingTotals, getSelectionTotals, getTypeTotals } from '#src/core/library/totals.js'
-import { api } from '#src/store/api.js'
-
-const toQuery = coreFunction => args => library => coreFunction(library, args)
-const defineItemQuery = coreFunction => ({ query: toQuery(coreFunction), providesTags: ['Items'] })
+import { api, defineItemQuery, toQuery } from '#src/store/api.js'
 
 export const libraryApi = api.injectEndpoints({
   endpoints: build => ({
