@@ -1,11 +1,10 @@
 // Publishes the current track to the lock screen and runs the commands that come back. A vault file is never published.
 
-import { useEffect } from 'react'
+import { useEffect, useSyncExternalStore } from 'react'
 import { useDispatch } from 'react-redux'
 
 import { getTrackTitle } from '#src/core/player/describe-audio.js'
 import { usePlatform } from '#src/hooks/use-platform.js'
-import { usePlaybackClock } from '#src/hooks/use-playback-clock.js'
 import { audioClock } from '#src/store/audio/clock.js'
 import { hasNextTrack, pauseAudio } from '#src/store/audio/slice.js'
 import { closeAudio, resumeAudio, seekAudio, skipToNext, skipToPrevious } from '#src/store/audio/thunks.js'
@@ -22,7 +21,8 @@ const COMMAND_ACTIONS = {
 export function useMediaSession ({ file, tags, coverArtPath, queue, repeatMode, status, isPaused, rate, seekRequest, startCount, startPositionMs }) {
   const dispatch = useDispatch()
   const { mediaSession } = usePlatform()
-  const durationMs = usePlaybackClock(audioClock, snapshot => snapshot.durationMs)
+  // Not usePlaybackClock, which does not update in the background.
+  const durationMs = useSyncExternalStore(audioClock.subscribe, () => audioClock.getSnapshot().durationMs)
   const isPublished = file !== null && !file.isVault && status !== 'failed'
   const title = isPublished && getTrackTitle(file, tags)
   const hasNext = hasNextTrack({ queue, repeatMode })

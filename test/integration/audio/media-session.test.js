@@ -50,6 +50,11 @@ test('stays in the playing state between two tracks, so that Android keeps the f
   expect([...new Set(update.mock.calls.map(([{ isPlaying }]) => isPlaying)), clear.mock.calls.length]).toEqual([true, 0])
 })
 
+test('publishes the duration that the engine reports', async () => {
+  await player.sendEngineEvent('onProgress', { positionMs: 250, durationMs: 7000 })
+  expect(getNowPlaying().durationMs).toBe(7000)
+})
+
 test('is not updated by a progress event', async () => {
   await player.sendEngineEvent('onLoad', { durationMs: 1000 })
   const update = jest.spyOn(player.platform.mediaSession, 'update')

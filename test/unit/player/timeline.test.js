@@ -1,19 +1,35 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 
+import { createFakeAppState } from '#dev/stand-ins/device.js'
 import { Timeline } from '#src/components/player/timeline.js'
 import { createPlaybackClock } from '#src/core/player/playback-clock.js'
+import { LibraryContext } from '#src/hooks/app-context.js'
 
 function renderTimeline (snapshot) {
   const clock = createPlaybackClock(snapshot)
   const onSeek = jest.fn()
-  render(<GestureHandlerRootView><Timeline clock={clock} onSeek={onSeek} /></GestureHandlerRootView>)
-  return { clock, onSeek, slider: screen.getByLabelText('Playback position') }
+  const appState = createFakeAppState()
+  render(
+    <LibraryContext value={{ platform: { appState } }}>
+      <GestureHandlerRootView><Timeline clock={clock} onSeek={onSeek} /></GestureHandlerRootView>
+    </LibraryContext>
+  )
+  return { appState, clock, onSeek, slider: screen.getByLabelText('Playback position') }
 }
 
 test('follows the clock', () => {
   const { clock, slider } = renderTimeline({ positionMs: 0, durationMs: 242_000 })
   act(() => clock.update({ positionMs: 92_400 }))
+  expect(slider).toHaveAccessibilityValue({ text: '1:32 of 4:02' })
+})
+
+test('defers an update in the background until the app is active', () => {
+  const { appState, clock, slider } = renderTimeline({ positionMs: 0, durationMs: 242_000 })
+  act(() => appState.setState('background'))
+  act(() => clock.update({ positionMs: 92_400 }))
+  expect(slider).toHaveAccessibilityValue({ text: '0:00 of 4:02' })
+  act(() => appState.setState('active'))
   expect(slider).toHaveAccessibilityValue({ text: '1:32 of 4:02' })
 })
 
