@@ -57,7 +57,10 @@ async function tapLinks (page, frame) {
   await page.getByText(`${serverUrl}/link`).waitFor()
   await getButton(page, 'Cancel').tap()
   await frame.getByText('script link').tap()
-  await page.getByText('Only web and email links can be opened.').first().waitFor()
+  // The toast covers the links until it is dismissed.
+  const toast = page.getByText('Only web and email links can be opened.')
+  await toast.tap()
+  await toast.waitFor({ state: 'detached' })
 }
 
 async function expectNoEffect (page, frame) {

@@ -1,6 +1,7 @@
 import { findInDocument, getScroller, isInViewport, openDocument, openSearchResult, scrollDocumentToEnd, waitForDocument } from '#dev/automation/documents.js'
 import { chooseOption, getButton, getRow } from '#dev/automation/organize.js'
 import { waitUntilIndexed } from '#dev/automation/search.js'
+import { swipe } from '#dev/automation/touch.js'
 import { MAX_READ_BYTES } from '#src/core/offline-page/limits.js'
 import { openApp } from '#test/support/chromium/open-app.js'
 
@@ -68,6 +69,15 @@ test('keeps the visible line in place when earlier lines mount above it', async 
   })
   expect(await frame.locator(`[data-line="${firstNumber - 1}"]`).textContent()).toBe(`line ${firstNumber - 1}`)
   expect(await isInViewport(frame.locator(`[data-line="${firstNumber}"]`))).toBe(true)
+})
+
+test('jumps through a long file when the scroll handle is dragged', async () => {
+  const { page } = await openApp()
+  const frame = await openDocument(page, { name: 'a.log', content: createLines(100_000, number => `line ${number}`) })
+  // The handle shows only while the content scrolls.
+  await getScroller(page).evaluate(scroller => setInterval(() => scroller.dispatchEvent(new Event('scroll')), 200))
+  await swipe(frame.locator('.scroll-handle.visible'), { dx: 0, dy: 400 })
+  expect(await frame.getByText(/^line [4-6]\d{4}$/).first().textContent()).toMatch(/^line/)
 })
 
 test('shows the end of a 5 MB single line', async () => {

@@ -19,8 +19,10 @@ export async function openSlidesView ({ scroller, addSegment, reportFailure }, {
   if (slides.length === 0) throw new AppError('CORRUPT_FILE', 'openSlidesView: the presentation has no slides')
   const handlesByItem = new Map()
   const textsByIndex = new Map()
+  // Shared, so that disposing of a slide does not revoke a picture that is still loading.
+  const mediaUrlCache = new Map()
 
-  const drawSlide = index => renderSlide(presentation, slides[index], { pdfjs: false })
+  const drawSlide = index => renderSlide(presentation, slides[index], { pdfjs: false, mediaUrlCache })
 
   function renderItem (index) {
     const handle = drawSlide(index)
@@ -81,6 +83,7 @@ export async function openSlidesView ({ scroller, addSegment, reportFailure }, {
     dispose () {
       resizeObserver.disconnect()
       list.dispose()
+      mediaUrlCache.forEach(url => URL.revokeObjectURL(url))
     }
   }
 }
