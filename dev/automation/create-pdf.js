@@ -31,14 +31,23 @@ function createEncryptionEntries (password) {
   return `/ID [${id} ${id}] /Encrypt << /Filter /Standard /V 1 /R 2 /P -4 /O ${owner} /U ${user} >>`
 }
 
-export function createPdf ({ pageCount, password }) {
+const HELVETICA_FONT = '<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica >>'
+
+// A font that is not embedded, whose Shift JIS codes only a CMap can map to Unicode.
+export const SHIFT_JIS_FONT = `<< /Type /Font /Subtype /Type0 /BaseFont /MS-Gothic /Encoding /90ms-RKSJ-H /DescendantFonts [<<
+  /Type /Font /Subtype /CIDFontType2 /BaseFont /MS-Gothic /CIDSystemInfo << /Registry (Adobe) /Ordering (Japan1) /Supplement 2 >>
+  /FontDescriptor << /Type /FontDescriptor /FontName /MS-Gothic /Flags 4 >> >>] >>`
+
+// `pageStrings` replaces the pages' text with PDF strings, such as "(Hello)" or "<82a0>".
+export function createPdf ({ pageStrings, pageCount = pageStrings.length, font = HELVETICA_FONT, password }) {
   const pageNumbers = Array.from({ length: pageCount }, (_, index) => index + 1)
   const objects = [
     '<< /Type /Catalog /Pages 2 0 R >>',
     `<< /Type /Pages /Count ${pageCount} /Kids [${pageNumbers.map(page => `${2 * page + 1} 0 R`).join(' ')}] /MediaBox [0 0 595 842]
-      /Resources << /Font << /F1 << /Type /Font /Subtype /Type1 /BaseFont /Helvetica >> >> >> >>`,
+      /Resources << /Font << /F1 ${font} >> >> >>`,
     ...pageNumbers.flatMap(page => {
-      const content = password ? '' : `BT /F1 48 Tf 72 720 Td (Chapter ${page}) Tj ET`
+      const pdfString = pageStrings?.[page - 1] ?? `(Chapter ${page})`
+      const content = password ? '' : `BT /F1 48 Tf 72 720 Td ${pdfString} Tj ET`
       return [`<< /Type /Page /Parent 2 0 R /Contents ${2 * page + 2} 0 R >>`, `<< /Length ${content.length} >>\nstream\n${content}\nendstream`]
     })
   ]

@@ -6,9 +6,10 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 
 import { launchBrowser } from '#dev/automation/browser.js'
+import { createPdf, SHIFT_JIS_FONT } from '#dev/automation/create-pdf.js'
 import { createPageSession } from '#src/core/offline-page/page-session.js'
 import { createDoc, encryptPackage } from '#test/support/compound-file-fixtures.js'
-import { createDocx, createParagraph, createPdf, createWorkbook, SHIFT_JIS_FONT } from '#test/support/document-fixtures.js'
+import { createDocx, createParagraph, createWorkbook } from '#test/support/document-fixtures.js'
 
 const SLIDES = readFileSync('dev/sample-library/files/Work/Launch plan.pptx')
 const DOCX = createDocx(createParagraph('harbour'))
@@ -69,7 +70,7 @@ test('stops a Worker at its timeout and runs the next operation in a new one', a
 })
 
 test.each([
-  { format: 'pdf', content: createPdf(['<82a082a2>'], { font: SHIFT_JIS_FONT }), expectedText: 'あい' },
+  { format: 'pdf', content: createPdf({ pageStrings: ['<82a082a2>'], font: SHIFT_JIS_FONT }), expectedText: 'あい' },
   { format: 'docx', content: DOCX, expectedText: 'harbour' },
   { format: 'pptx', content: SLIDES, expectedText: 'Goals' }
 ])('extracts the text of a $format file', async ({ format, content, expectedText }) => {

@@ -22,7 +22,7 @@ async function checkPdf (page, expected) {
 async function checkDocument (page, expected) {
   await getButton(page, 'Find in document').waitFor()
   await waitForDocument(page)
-  if (expected.slide_count) await page.getByText(`· ${formatCount(expected.slide_count, 'slide')} ·`).waitFor()
+  if (expected.slide_count) await page.getByText(new RegExp(`^${formatCount(expected.slide_count, 'slide')} ·`)).waitFor()
   if (expected.sheet_names?.length > 1) assert.deepEqual(await page.getByRole('tab').allTextContents(), expected.sheet_names)
   await expectDocumentText(page, expected.expected_text)
 }

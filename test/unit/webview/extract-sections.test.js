@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs'
 
+import { createPdf, SHIFT_JIS_FONT } from '#dev/automation/create-pdf.js'
 import { createDoc, createPpt, encryptPackage } from '#test/support/compound-file-fixtures.js'
-import { createDocx, createParagraph, createPdf, createWorkbook, SHIFT_JIS_FONT } from '#test/support/document-fixtures.js'
+import { createDocx, createParagraph, createWorkbook } from '#test/support/document-fixtures.js'
 import { loadPageModule } from '#dev/stand-ins/load-page-module.js'
 
 const { extractSections, MAX_TEXT_LENGTH } = loadPageModule('extraction/extract-sections.js')
@@ -25,14 +26,18 @@ test('stops at MAX_TEXT_LENGTH', async () => {
 })
 
 test('gives each PDF page with text its page number', async () => {
-  expect(await extract(createPdf(['(First)', '()', '(Third)']), 'pdf')).toEqual([
+  expect(await extract(createPdf({ pageStrings: ['(First)', '()', '(Third)'] }), 'pdf')).toEqual([
     { text: 'First', position: { page: 1 } },
     { text: 'Third', position: { page: 3 } }
   ])
 })
 
 test('reads PDF text in a CJK font that is not embedded', async () => {
-  expect(await extract(createPdf(['<82a082a2>'], { font: SHIFT_JIS_FONT }), 'pdf')).toEqual([{ text: 'あい', position: { page: 1 } }])
+  expect(await extract(createPdf({ pageStrings: ['<82a082a2>'], font: SHIFT_JIS_FONT }), 'pdf')).toEqual([{ text: 'あい', position: { page: 1 } }])
+})
+
+test('rejects a PDF that needs a password with ENCRYPTED', async () => {
+  await expect(extract(createPdf({ pageCount: 1, password: 'x' }), 'pdf')).rejects.toMatchObject({ code: 'ENCRYPTED' })
 })
 
 test('joins the runs of a DOCX paragraph and separates paragraphs', async () => {

@@ -1,3 +1,4 @@
+import { loadPageModule } from '#dev/stand-ins/load-page-module.js'
 import { convertMarkdown } from '#src/webview/operations/convert-markdown.js'
 import { highlightLines } from '#src/webview/operations/highlight-lines.js'
 import { joinTextItems } from '#src/webview/pdf/join-text-items.js'
@@ -29,6 +30,12 @@ describe('convertMarkdown', () => {
   test('shows front matter as a code block', async () => {
     expect(await convert('---\ntitle: A\n---\nBody')).toContain('<pre><code><span class="hljs-attr">title:')
   })
+})
+
+test('convertRtf does not carry a large heading on to the next paragraph', async () => {
+  const { convertRtf } = loadPageModule('operations/convert-rtf.js')
+  const { html } = await convertRtf(Buffer.from('{\\rtf1\\pard\\fs40 Title\\fs24\\par Body\\par}'))
+  expect(html).toMatch(/<p[^>]*><span[^>]*12pt[^>]*>Body/)
 })
 
 describe('joinTextItems', () => {

@@ -45,7 +45,9 @@ const MODE_BUTTONS = {
 function getSummary (file, { format = file.format, languageName, count, countUnit }) {
   // A grammar that serves several languages has a name such as "HTML, XML".
   const codeName = languageName && !languageName.includes(',') ? languageName : file.extension.toUpperCase()
-  return [FORMAT_NAMES[format] ?? codeName, count > 0 && formatCount(count, countUnit), formatSize(file.sizeBytes)].filter(Boolean).join(' · ')
+  // "PowerPoint" would crowd out the slide count, which implies it.
+  const typeName = countUnit === 'slide' ? null : FORMAT_NAMES[format] ?? codeName
+  return [typeName, count > 0 && formatCount(count, countUnit), formatSize(file.sizeBytes)].filter(Boolean).join(' · ')
 }
 
 export function DocumentHeader ({ file, status, controller, onFind, style }) {

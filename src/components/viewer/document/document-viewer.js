@@ -20,10 +20,10 @@ import { SheetTabs } from './sheet-tabs.js'
 import { useDocument } from './use-document.js'
 
 // What covers the page while it has nothing to show, or null.
-function renderCover ({ phase, status, rejectedPassword }, file, onUnlock) {
+function renderCover ({ phase, status, rejectedPassword }, onUnlock) {
   if (phase === 'locked') return <PasswordForm title='Locked document' rejectedPassword={rejectedPassword} onSubmit={onUnlock} />
   if (phase !== 'ready') return <PageSkeleton />
-  if (!status.isEmpty && file.sizeBytes > 0) return null
+  if (!status.isEmpty) return null
   return <EmptyState drawing='search' title='Nothing here' message={status.sheetNames ? 'This sheet has no values.' : 'This file has no text.'} />
 }
 
@@ -36,7 +36,7 @@ export function DocumentViewer ({ file, position, term, onFailure }) {
   const [initialQuery, setInitialQuery] = useState(term ?? null)
   const { page, phase, status, matches } = state
   const { unlock, selectSheet, find, stepMatch } = controller
-  const cover = renderCover(state, file, unlock)
+  const cover = renderCover(state, unlock)
   const hasFindBar = initialQuery !== null && phase !== 'locked'
   const hasSheetTabs = !hasFindBar && status.sheetNames?.length > 1
   const sideInsets = { marginLeft: left, marginRight: right }

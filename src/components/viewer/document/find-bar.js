@@ -69,8 +69,12 @@ export function FindBar ({ initialQuery, matches, onFind, onStep, onClose }) {
         />
         {query !== '' && <Text variant='meta' aria-live='polite' maxFontSizeMultiplier={MAX_FONT_SCALE}>{getMatchLabel(matches)}</Text>}
       </View>
-      <IconButton icon={ChevronUp} size={20} label='Previous match' isDisabled={!hasMatches} onPress={() => onStep(-1)} />
-      <IconButton icon={ChevronDown} size={20} label='Next match' isDisabled={!hasMatches} onPress={() => onStep(1)} />
+      {matches?.matchCount !== 0 && (
+        <>
+          <IconButton icon={ChevronUp} size={20} label='Previous match' isDisabled={!hasMatches} onPress={() => onStep(-1)} />
+          <IconButton icon={ChevronDown} size={20} label='Next match' isDisabled={!hasMatches} onPress={() => onStep(1)} />
+        </>
+      )}
       <IconButton icon={X} size={20} label='Close find' onPress={onClose} />
     </BottomBar>
   )

@@ -85,7 +85,9 @@ export async function openTextView ({ scroller, reader, runOperation, addSegment
   }
 
   return {
-    status: { languageName: highlighting?.languageName, count: lineCount, countUnit: 'line', encoding: blocks.encoding, isWrapped },
+    status: reader.sizeBytes === 0
+      ? { isEmpty: true }
+      : { languageName: highlighting?.languageName, count: lineCount, countUnit: 'line', encoding: blocks.encoding, isWrapped },
     targetElement,
     segmentCount: blocks.count,
     getSegmentText: async index => (await blocks.readBlock(index)).lines.join(BLOCK_SEPARATOR),
