@@ -27,7 +27,7 @@ const SECTIONS = [
     paragraphs: [
       {
         ios: 'Your files are left out of iCloud and computer backups.',
-        android: 'Your files are left out of cloud backups. A direct transfer to your next phone can include them, vault files too.'
+        android: 'Your files are left out of cloud backups. A direct transfer to your next phone can include them, vault files too, but only if they total less than 2 GB.'
       },
       'If this device is lost or reset, so are the files. Share a copy of anything you can’t replace.'
     ]

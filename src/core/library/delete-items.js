@@ -27,9 +27,9 @@ async function deleteRows (library, selection) {
   return rows.map(row => row.id)
 }
 
-export async function deleteItems (library, { selection }) {
+export async function deleteItems (library, { selection, onProgress }) {
   const fileIds = await library.runExclusive(() => deleteRows(library, selection))
   library.events.emit('filesDeleted', { fileIds })
   library.events.emit('itemsChanged')
-  await completePendingDeletions(library)
+  await completePendingDeletions(library, { onProgress })
 }

@@ -4,7 +4,7 @@ import { correctPhotoExtension } from '#src/core/formats/detect-format.js'
 import { createId } from '#src/core/utilities/create-id.js'
 
 import { requireDirectory } from './get-items.js'
-import { buildPendingImportInsert } from './item-statements.js'
+import { buildPendingImportsInsert } from './item-statements.js'
 import { getPendingRelativePath } from './paths.js'
 import { buildPendingImportsDelete, completePendingImports, getDestinationRelativePath, IMPORT_BATCH_SIZE } from './pending-imports.js'
 import { withStagingDirectory } from './staging.js'
@@ -55,7 +55,7 @@ async function discardStagedFiles ({ database, fileSystem, paths }, stagedFiles)
 function commitStagedFiles (library, stagedFiles) {
   return library.runExclusive(async () => {
     try {
-      await library.database.executeBatch(stagedFiles.map(buildPendingImportInsert))
+      await library.database.executeBatch([buildPendingImportsInsert(stagedFiles)])
       for (const { stagedPath, relativePath } of stagedFiles) {
         await library.fileSystem.moveFile(stagedPath, library.paths.resolvePath(relativePath))
       }

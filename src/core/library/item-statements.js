@@ -4,14 +4,23 @@ import { buildNameTokens } from '#src/core/search/name-tokens.js'
 
 import { getExtension, getNameKey, getSortKey } from './names.js'
 
-function buildInsert (table, columns) {
-  const columnNames = Object.keys(columns)
-  return { sql: `INSERT INTO ${table} (${columnNames}) VALUES (${columnNames.map(() => '?')})`, params: Object.values(columns) }
+const TABLE_NAMES = { file: 'files', directory: 'directories' }
+
+// Each builder takes many rows with the same columns: preparing a statement compiles all of its table's triggers.
+function buildInsert (tableName, rows) {
+  const columnNames = Object.keys(rows[0])
+  const placeholders = `(${columnNames.map(() => '?')})`
+  return { sql: `INSERT INTO ${tableName} (${columnNames}) VALUES ${rows.map(() => placeholders)}`, params: rows.flatMap(Object.values) }
 }
 
-export function buildUpdate ({ kind, id }, columns) {
-  const assignments = Object.keys(columns).map(columnName => `${columnName} = ?`)
-  return { sql: `UPDATE ${kind === 'file' ? 'files' : 'directories'} SET ${assignments} WHERE id = ?`, params: [...Object.values(columns), id] }
+/** Each of `rows` is { id, ...columns }. */
+export function buildUpdate (kind, rows) {
+  const tableName = TABLE_NAMES[kind]
+  const assignments = Object.keys(rows[0]).filter(name => name !== 'id').map(name => `${name} = change.value ->> '${name}'`)
+  return {
+    sql: `UPDATE ${tableName} SET ${assignments} FROM json_each(?) AS change WHERE ${tableName}.id = change.value ->> 'id'`,
+    params: [JSON.stringify(rows)]
+  }
 }
 
 export function getNameColumns ({ kind, name }) {
@@ -24,17 +33,17 @@ export function getFormatColumns ({ format, mimeType, typeGroup }) {
 }
 
 export function buildDirectoryInsert ({ id, parentId, name, isVault, createdAt }) {
-  return buildInsert('directories', {
+  return buildInsert('directories', [{
     id,
     parent_id: parentId,
     ...getNameColumns({ kind: 'directory', name }),
     is_vault: Number(isVault),
     created_at: createdAt
-  })
+  }])
 }
 
-export function buildFileInsert (file) {
-  return buildInsert('files', {
+export function buildFilesInsert (files) {
+  return buildInsert('files', files.map(file => ({
     id: file.id,
     directory_id: file.directoryId,
     ...getNameColumns({ kind: 'file', name: file.name }),
@@ -45,11 +54,11 @@ export function buildFileInsert (file) {
     modified_at: file.modifiedAt,
     imported_from: file.importedFrom,
     is_vault: Number(file.isVault)
-  })
+  })))
 }
 
-export function buildPendingImportInsert (pendingImport) {
-  return buildInsert('pending_imports', {
+export function buildPendingImportsInsert (pendingImports) {
+  return buildInsert('pending_imports', pendingImports.map(pendingImport => ({
     id: pendingImport.id,
     relative_path: pendingImport.relativePath,
     target_directory_id: pendingImport.targetDirectoryId,
@@ -57,5 +66,5 @@ export function buildPendingImportInsert (pendingImport) {
     imported_from: pendingImport.importedFrom,
     created_at: pendingImport.createdAt,
     modified_at: pendingImport.modifiedAt
-  })
+  })))
 }

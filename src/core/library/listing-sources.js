@@ -8,6 +8,12 @@ import { SMART_CATEGORIES } from './smart-categories.js'
 const DAY_MS = 24 * 60 * 60 * 1000
 const NON_VAULT_FILES = 'non_vault_files AS files'
 
+export const SELECT_SUBTREE_IDS = `
+  WITH RECURSIVE subtree (id) AS (
+    SELECT ? UNION ALL SELECT child.id FROM subtree JOIN non_vault_directories AS child ON child.parent_id = subtree.id
+  )
+  SELECT id FROM subtree`
+
 function describeTypeGroups (typeGroups) {
   return { from: NON_VAULT_FILES, where: `type_group IN (${typeGroups.map(() => '?').join(', ')})`, params: typeGroups, typeGroups }
 }
@@ -30,16 +36,7 @@ const DESCRIBERS = {
   directory: describeDirectory,
   category: describeCategory,
   typeGroup: (library, { typeGroup }) => describeTypeGroups([typeGroup]),
-  subtree: (library, { directoryId }) => ({
-    from: NON_VAULT_FILES,
-    where: `directory_id IN (
-      WITH RECURSIVE subtree (id) AS (
-        SELECT ? UNION ALL SELECT child.id FROM subtree JOIN non_vault_directories AS child ON child.parent_id = subtree.id
-      )
-      SELECT id FROM subtree
-    )`,
-    params: [directoryId]
-  }),
+  subtree: (library, { directoryId }) => ({ from: NON_VAULT_FILES, where: `directory_id IN (${SELECT_SUBTREE_IDS})`, params: [directoryId] }),
   collection: (library, { collectionId }) => ({
     from: `collection_items CROSS JOIN ${NON_VAULT_FILES} ON files.id = collection_items.file_id`,
     where: 'collection_id = ?',

@@ -1,13 +1,18 @@
 // Moves files and directories, also into and out of the vault. The rows move in one transaction.
 
+import { splitIntoBatches } from '#src/core/utilities/split-into-batches.js'
+
 import { createDepthError, MAX_DIRECTORY_DEPTH } from './create-directory.js'
 import { findAncestors, requireDirectory } from './get-items.js'
 import { buildUpdate, getNameColumns } from './item-statements.js'
 import { completePendingRelocations } from './pending-relocations.js'
 import { readSelectedItems } from './read-selection.js'
-import { resolveNameConflicts } from './resolve-name-conflicts.js'
+import { createNameResolver } from './resolve-name-conflicts.js'
 import { querySelection, withSelection } from './selection-sql.js'
 import { ROOT_DIRECTORY_ID } from './system-directories.js'
+
+// Bounds the names that one task resolves on the JavaScript thread.
+const MOVE_BATCH_SIZE = 200
 
 async function getSubtreeHeight ({ database }, directoryId) {
   const [{ height }] = await database.query(
@@ -36,22 +41,35 @@ function toSelection (items) {
 
 // "files/" and "vault/" have the same length, so the stored name starts at character 7 in both.
 function buildBoundaryStatements (selection, target) {
+  const isVault = Number(target.isVault)
+  const newPath = `'${target.isVault ? 'vault/' : 'files/'}' || substr(relative_path, 7)`
   return [
-    withSelection(selection, 'INSERT INTO pending_relocations SELECT id, relative_path FROM files WHERE id IN selected_files'),
-    withSelection(selection, 'UPDATE directories SET is_vault = ? WHERE id IN selected_directories', [Number(target.isVault)]),
+    withSelection(selection, `INSERT INTO pending_relocations SELECT id, relative_path, ${newPath} FROM files WHERE id IN selected_files`),
+    withSelection(selection, 'UPDATE directories SET is_vault = ? WHERE id IN selected_directories', [isVault]),
     withSelection(
       selection,
-      `UPDATE files
-       SET is_vault = ?, relative_path = ? || substr(relative_path, 7), thumbnail_state = 'pending', index_state = 'pending'
+      `UPDATE files SET is_vault = ?, relative_path = ${newPath}, thumbnail_state = 'pending', index_state = 'pending'
        WHERE id IN selected_files`,
-      [Number(target.isVault), target.isVault ? 'vault/' : 'files/']
+      [isVault]
     )
   ]
 }
 
-function buildParentUpdate (item, name, target) {
-  const nameColumns = name === item.name ? {} : getNameColumns({ kind: item.kind, name })
-  return buildUpdate(item, { [item.kind === 'file' ? 'directory_id' : 'parent_id']: target.id, ...nameColumns })
+// An item that keeps its name is updated without the name columns, which would rewrite its search entry.
+async function buildParentUpdates (library, items, target) {
+  const resolveNames = createNameResolver(library, { directoryId: target.id })
+  const statements = []
+  for (const [kind, parentColumn] of [['directory', 'parent_id'], ['file', 'directory_id']]) {
+    for (const batch of splitIntoBatches(items.filter(item => item.kind === kind), MOVE_BATCH_SIZE)) {
+      const names = await resolveNames(batch)
+      const rows = batch.map(({ id, name }, index) => (
+        { id, [parentColumn]: target.id, ...names[index] !== name && getNameColumns({ kind, name: names[index] }) }
+      ))
+      const rowGroups = [rows.filter(row => 'name' in row), rows.filter(row => !('name' in row))]
+      statements.push(...rowGroups.filter(group => group.length > 0).map(group => buildUpdate(kind, group)))
+    }
+  }
+  return statements
 }
 
 async function moveRows (library, { selection, targetDirectoryId }) {
@@ -66,24 +84,23 @@ async function moveRows (library, { selection, targetDirectoryId }) {
     else items.push(item)
   }
 
-  const names = await resolveNameConflicts(library, { directoryId: target.id, items })
   const crossingSelection = toSelection(items.filter(item => item.isVault !== target.isVault))
   const crossingRows = await querySelection(library.database, crossingSelection, 'SELECT id FROM selected_files')
   await library.database.executeBatch([
     ...buildBoundaryStatements(crossingSelection, target),
-    ...items.map((item, index) => buildParentUpdate(item, names[index], target))
+    ...await buildParentUpdates(library, items, target)
   ])
   if (target.isVault && crossingRows.length > 0) library.events.emit('filesMovedToVault', { fileIds: crossingRows.map(row => row.id) })
   return failures
 }
 
 /** An item that is already in the target stays as it is. Returns { failures: [{ name, code, message }] }. */
-export function moveItems (library, { selection, targetDirectoryId }) {
+export function moveItems (library, { selection, targetDirectoryId, onProgress }) {
   return library.runExclusive(async () => {
     try {
       await completePendingRelocations(library)
       const failures = await moveRows(library, { selection, targetDirectoryId })
-      await completePendingRelocations(library)
+      await completePendingRelocations(library, { onProgress })
       return { failures }
     } finally {
       library.events.emit('itemsChanged')

@@ -5,7 +5,7 @@ import { detectFormat } from '#src/core/formats/detect-format.js'
 import { splitIntoBatches } from '#src/core/utilities/split-into-batches.js'
 
 import { findDirectory } from './get-items.js'
-import { buildFileInsert } from './item-statements.js'
+import { buildFilesInsert } from './item-statements.js'
 import { sanitizeName } from './names.js'
 import { getStoredRelativePath, isVaultPath } from './paths.js'
 import { resolveNameConflicts } from './resolve-name-conflicts.js'
@@ -82,7 +82,8 @@ export async function completePendingImports (library, pendingImports) {
     const names = await resolveNameConflicts(library, { directoryId, items: files })
     namedFiles.push(...files.map((file, index) => ({ ...file, directoryId, name: names[index] })))
   }
-  await library.database.executeBatch([...namedFiles.map(buildFileInsert), buildPendingImportsDelete(pendingImports)])
+  const inserts = namedFiles.length > 0 ? [buildFilesInsert(namedFiles)] : []
+  await library.database.executeBatch([...inserts, buildPendingImportsDelete(pendingImports)])
   return namedFiles.map(file => file.id)
 }
 

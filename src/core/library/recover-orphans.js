@@ -3,7 +3,7 @@
 import { splitIntoBatches } from '#src/core/utilities/split-into-batches.js'
 
 import { createDirectory } from './create-directory.js'
-import { buildPendingImportInsert } from './item-statements.js'
+import { buildPendingImportsInsert } from './item-statements.js'
 import { getNameKey, splitExtension } from './names.js'
 import { ROOT_DIRECTORY_ID, VAULT_DIRECTORY_ID } from './system-directories.js'
 
@@ -34,7 +34,7 @@ export async function recoverOrphans (library, { entries, isVault }) {
     const orphans = await filterOrphans(library, batch)
     if (orphans.length === 0) continue
     const targetDirectoryId = await getRecoveredDirectoryId(library, { isVault })
-    await library.database.executeBatch(orphans.map(({ name, path, modifiedAt }) => buildPendingImportInsert({
+    const pendingImports = orphans.map(({ name, path, modifiedAt }) => ({
       id: splitExtension(name).stem,
       relativePath: path.slice(library.paths.storeDirectory.length + 1),
       targetDirectoryId,
@@ -42,6 +42,7 @@ export async function recoverOrphans (library, { entries, isVault }) {
       importedFrom: 'recovery',
       createdAt: library.getTime(),
       modifiedAt
-    })))
+    }))
+    await library.database.executeBatch([buildPendingImportsInsert(pendingImports)])
   }
 }

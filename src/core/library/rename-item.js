@@ -28,7 +28,7 @@ export async function renameItem (library, { kind, id, name }) {
     const directoryId = item.directoryId ?? item.parentId
     const [freeName] = await resolveNameConflicts(library, { directoryId, items: [{ kind, name: validName }], ignoredId: id })
     const formatColumns = kind === 'file' ? await getChangedFormatColumns(library, item, freeName) : {}
-    await library.database.executeBatch([buildUpdate(item, { ...getNameColumns({ kind, name: freeName }), ...formatColumns })])
+    await library.database.executeBatch([buildUpdate(kind, [{ id, ...getNameColumns({ kind, name: freeName }), ...formatColumns }])])
     return freeName
   })
   library.events.emit('itemsChanged')

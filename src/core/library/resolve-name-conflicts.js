@@ -7,51 +7,45 @@ const SELECT_TAKEN_KEYS = `
   WHERE EXISTS (SELECT 1 FROM files WHERE directory_id = ? AND name_key = value AND id IS NOT ?)
     OR EXISTS (SELECT 1 FROM directories WHERE parent_id = ? AND name_key = value AND id IS NOT ?)`
 
-// Bounds the time that one round spends building names on the JavaScript thread.
-const MAX_CANDIDATES_PER_NAME = 512
+/**
+ * Returns resolveNames(items), which gives each item ({ kind, name }) a name that is free in the directory and
+ * among all earlier results. `ignoredId` is an item that gives up its present name. The caller holds the library lock.
+ */
+export function createNameResolver ({ database }, { directoryId, ignoredId = null }) {
+  const takenKeys = new Set()
+  // Items with equal names continue one count, so that n of them cost O(n).
+  const lastNumbersByName = new Map()
 
-function buildCandidate ({ kind, name }, number) {
-  const parts = kind === 'file' ? splitExtension(name) : { stem: name, extension: '' }
-  return joinName({ ...parts, suffix: ` (${number})` })
+  function getNextCandidate ({ kind, name }) {
+    const number = (lastNumbersByName.get(name) ?? 1) + 1
+    lastNumbersByName.set(name, number)
+    return joinName({ ...kind === 'file' ? splitExtension(name) : { stem: name, extension: '' }, suffix: ` (${number})` })
+  }
+
+  // Returns whether each name was free.
+  async function reserveNames (names) {
+    const nameKeys = names.map(getNameKey)
+    const rows = await database.query(SELECT_TAKEN_KEYS, [JSON.stringify(nameKeys), directoryId, ignoredId, directoryId, ignoredId])
+    for (const row of rows) takenKeys.add(row.name_key)
+    return nameKeys.map(nameKey => {
+      const isFree = !takenKeys.has(nameKey)
+      takenKeys.add(nameKey)
+      return isFree
+    })
+  }
+
+  return async function resolveNames (items) {
+    const names = items.map(item => item.name)
+    let unresolvedIndexes = [...items.keys()]
+    while (unresolvedIndexes.length > 0) {
+      const isFree = await reserveNames(unresolvedIndexes.map(index => names[index]))
+      unresolvedIndexes = unresolvedIndexes.filter((_, candidateIndex) => !isFree[candidateIndex])
+      for (const index of unresolvedIndexes) names[index] = getNextCandidate(items[index])
+    }
+    return names
+  }
 }
 
-/**
- * Returns a name for each of `items` ({ kind, name }) that is free in the directory and among
- * the results. `ignoredId` is an item that gives up its present name. The caller holds the library lock.
- */
-export async function resolveNameConflicts ({ database }, { directoryId, items, ignoredId = null }) {
-  const takenKeys = new Set()
-
-  async function loadTakenKeys (names) {
-    const params = [JSON.stringify(names.map(getNameKey)), directoryId, ignoredId, directoryId, ignoredId]
-    for (const row of await database.query(SELECT_TAKEN_KEYS, params)) takenKeys.add(row.name_key)
-  }
-
-  function reserveName (name) {
-    const nameKey = getNameKey(name)
-    if (takenKeys.has(nameKey)) return false
-    takenKeys.add(nameKey)
-    return true
-  }
-
-  await loadTakenKeys(items.map(item => item.name))
-  const names = items.map(item => reserveName(item.name) ? item.name : null)
-
-  // Items with equal names share one sequence of candidates, so that n of them cost O(n).
-  const sequences = new Map()
-  for (const [index, item] of items.entries()) {
-    const sequenceKey = `${item.kind}/${item.name}`
-    const sequence = sequences.get(sequenceKey) ?? { candidates: [], nextNumber: 2 }
-    sequences.set(sequenceKey, sequence)
-    while (names[index] === null) {
-      if (sequence.candidates.length === 0) {
-        const length = Math.min(sequence.nextNumber, MAX_CANDIDATES_PER_NAME)
-        sequence.candidates = Array.from({ length }, () => buildCandidate(item, sequence.nextNumber++))
-        await loadTakenKeys(sequence.candidates)
-      }
-      const candidate = sequence.candidates.shift()
-      if (reserveName(candidate)) names[index] = candidate
-    }
-  }
-  return names
+export function resolveNameConflicts (library, { items, ...options }) {
+  return createNameResolver(library, options)(items)
 }

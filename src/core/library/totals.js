@@ -1,6 +1,6 @@
 // File counts and sizes, read from the totals that triggers maintain wherever one exists.
 
-import { describeSource } from './listing-sources.js'
+import { describeSource, SELECT_SUBTREE_IDS } from './listing-sources.js'
 import { querySelection } from './selection-sql.js'
 
 /** Returns [{ typeGroup, fileCount, sizeBytes }] for the files outside the vault, or inside it. */
@@ -23,10 +23,10 @@ export async function getListingTotals (library, { source }) {
   const { from, where, params, directory, typeGroups } = await describeSource(library, source)
   if (directory) return sumTotals([directory])
   if (typeGroups) return sumTotals((await getTypeTotals(library)).filter(({ typeGroup }) => typeGroups.includes(typeGroup)))
-  const [totals] = await library.database.query(
-    `SELECT count(*) AS fileCount, coalesce(sum(size_bytes), 0) AS sizeBytes FROM ${from} WHERE ${where}`,
-    params
-  )
+  const sql = source.type === 'subtree'
+    ? `SELECT total(file_count) AS fileCount, total(size_bytes) AS sizeBytes FROM non_vault_directories WHERE id IN (${SELECT_SUBTREE_IDS})`
+    : `SELECT count(*) AS fileCount, total(size_bytes) AS sizeBytes FROM ${from} WHERE ${where}`
+  const [totals] = await library.database.query(sql, params)
   return totals
 }
 

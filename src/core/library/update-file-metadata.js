@@ -16,5 +16,5 @@ export async function updateFileMetadata (library, { fileId, ...metadata }) {
     .filter(([field]) => metadata[field] !== undefined)
     .map(([field, columnName]) => [columnName, metadata[field]])
   if (columns.length === 0) return
-  await library.database.executeBatch([buildUpdate({ kind: 'file', id: fileId }, Object.fromEntries(columns))])
+  await library.database.executeBatch([buildUpdate('file', [{ id: fileId, ...Object.fromEntries(columns) }])])
 }

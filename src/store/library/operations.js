@@ -35,7 +35,7 @@ export function importFromPhotos ({ targetDirectoryId }) {
 }
 
 export function moveSelection ({ selection, targetDirectoryId }) {
-  return runJob({ label: 'Moving', run: ({ library }) => moveItems(library, { selection, targetDirectoryId }) })
+  return runJob({ label: 'Moving', run: ({ library, onProgress }) => moveItems(library, { selection, targetDirectoryId, onProgress }) })
 }
 
 export function copySelection ({ selection, targetDirectoryId }) {
@@ -47,5 +47,5 @@ export function copySelection ({ selection, targetDirectoryId }) {
 }
 
 export function deleteSelection ({ selection }) {
-  return runJob({ label: 'Deleting', run: ({ library }) => deleteItems(library, { selection }) })
+  return runJob({ label: 'Deleting', run: ({ library, onProgress }) => deleteItems(library, { selection, onProgress }) })
 }

@@ -2,11 +2,12 @@ import { copyItems } from '#src/core/library/copy-items.js'
 import { MAX_DIRECTORY_DEPTH } from '#src/core/library/create-directory.js'
 import { deleteItems } from '#src/core/library/delete-items.js'
 import { getFile } from '#src/core/library/get-items.js'
+import { importFiles } from '#src/core/library/import-files.js'
 import { moveItems } from '#src/core/library/move-items.js'
 import { renameItem } from '#src/core/library/rename-item.js'
 import { INBOX_DIRECTORY_ID, ROOT_DIRECTORY_ID } from '#src/core/library/system-directories.js'
 import { getSelectionTotals } from '#src/core/library/totals.js'
-import { createTestDirectory, createTestLibrary, importTestFile, listDirectoryItems, listNames, readText } from '#test/support/create-test-library.js'
+import { createTestDirectory, createTestLibrary, createTestSource, importTestFile, listDirectoryItems, listNames, readText } from '#test/support/create-test-library.js'
 
 let library, work, file
 beforeEach(async () => {
@@ -122,4 +123,17 @@ test('getSelectionTotals counts a file once when its directory is selected too',
   await createTestDirectory(library, 'Child', work.id)
   expect(await getSelectionTotals(library, { selection: { fileIds: [file.id], directoryIds: [work.id] } }))
     .toEqual({ fileCount: 1, directoryCount: 2, sizeBytes: 4 })
+})
+
+test('the statements that move and delete files grow at most linearly with their count', async () => {
+  async function countStatements (fileCount) {
+    const source = await createTestDirectory(library, 'Source')
+    const sources = Array.from({ length: fileCount }, (_, index) => createTestSource(library, { name: `${index}.txt` }))
+    const { fileIds } = await importFiles(library, { sources, targetDirectoryId: source.id, importedFrom: 'picker' })
+    const database = { query: jest.fn(library.database.query), executeBatch: jest.fn(library.database.executeBatch) }
+    await moveItems({ ...library, database }, { selection: { fileIds }, targetDirectoryId: work.id })
+    await deleteItems({ ...library, database }, { selection: { fileIds } })
+    return database.query.mock.calls.length + database.executeBatch.mock.calls.flat(2).length
+  }
+  expect(await countStatements(1000)).toBeLessThanOrEqual(5 * await countStatements(200))
 })

@@ -57,7 +57,11 @@ const tables = [
   )`,
   createPendingImports,
   'CREATE TABLE pending_deletions (file_id TEXT PRIMARY KEY NOT NULL, relative_path TEXT NOT NULL)',
-  'CREATE TABLE pending_relocations (file_id TEXT PRIMARY KEY NOT NULL, source_relative_path TEXT NOT NULL)',
+  `CREATE TABLE pending_relocations (
+    file_id TEXT PRIMARY KEY NOT NULL,
+    source_relative_path TEXT NOT NULL,
+    destination_relative_path TEXT NOT NULL
+  )`,
   'CREATE TABLE pending_store_scan (requested_at INTEGER NOT NULL)'
 ]
 
