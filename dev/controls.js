@@ -1,5 +1,6 @@
 // What the preview's controls panel and the Chromium tests can do to the simulated phone.
 
+import { setFontScale } from './renderer/font-scale.js'
 import { createFakeShareTarget } from './stand-ins/share-target.js'
 
 export function createControls (platform) {
@@ -12,6 +13,8 @@ export function createControls (platform) {
     },
     /** Takes 'active' or 'background'. */
     setAppState: state => platform.appState.setState(state),
+    /** Takes the system font size as a multiplier: 2 is 200% text. */
+    setFontScale,
     setDiskFull: isFull => platform.fileSystem.setFreeBytes(isFull ? 0 : undefined),
     /** Takes 'success', 'cancelled', 'failed' or 'lockedOut'. */
     setUnlockResult (result) { platform.authenticator.result = result },

@@ -24,6 +24,10 @@ body { background: #F8F6F1; -webkit-font-smoothing: antialiased; }
 /* Phones draw scroll indicators over the content. */
 * { scrollbar-width: none; }
 
+/* See renderer/ellipsis.js. */
+[data-truncated-text] { -webkit-text-fill-color: transparent; }
+[data-truncated-text]::after { content: attr(data-truncated-text) / ''; position: absolute; inset: 0; -webkit-text-fill-color: currentcolor; }
+
 /* Gesture Handler disables touch scrolling on a reorderable list; only its drag handles need that. */
 [data-testid='queue-list'], [data-testid='item-list'] { touch-action: pan-y !important; }
 [aria-label^='Reorder '] { touch-action: none !important; }

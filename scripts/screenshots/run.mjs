@@ -1,4 +1,4 @@
-// Usage: npm run screenshots -- [--variants light,dark | all] [sceneNamePrefix]
+// Usage: npm run screenshots -- [--variants light,dark | all] [--concurrency 2] [sceneNamePrefix]
 // Writes screenshots/<variant>/<feature>-<scene>.png. Each module in scenes/ exports `scenes`:
 // [{ name, options? (those of openPreview; the sample library by default), arrange(page) }].
 
@@ -6,14 +6,13 @@ import { parseArgs } from 'node:util'
 
 import { launchBrowser, openPreview } from '#dev/automation/browser.js'
 import { startPreviewServer } from '#dev/automation/preview-server.js'
+import { waitUntilSettled } from '#dev/automation/settle.js'
 
 import { importModules } from '../import-modules.mjs'
 import { VARIANTS } from './variants.mjs'
 
-const SETTLE_DELAY_MS = 900
-
 const { values, positionals: [namePrefix = ''] } = parseArgs({
-  options: { variants: { type: 'string', default: 'light,dark' } },
+  options: { variants: { type: 'string', default: 'light,dark' }, concurrency: { type: 'string', default: '2' } },
   allowPositionals: true
 })
 const variantNames = values.variants === 'all' ? Object.keys(VARIANTS) : values.variants.split(',')
@@ -33,7 +32,7 @@ async function captureScene (scene, variantName) {
   try {
     await prepare?.(page)
     await scene.arrange?.(page)
-    await page.waitForTimeout(SETTLE_DELAY_MS)
+    await waitUntilSettled(page)
   } catch (error) {
     problems.push(error.message)
   }
@@ -43,10 +42,14 @@ async function captureScene (scene, variantName) {
   if (problems.length > 0) process.exitCode = 1
 }
 
+// The workers share one iterator, so each capture is taken by exactly one of them.
+const captures = scenes.flatMap(scene => variantNames.map(variantName => [scene, variantName])).values()
+async function runWorker () {
+  for (const [scene, variantName] of captures) await captureScene(scene, variantName)
+}
+
 try {
-  for (const scene of scenes) {
-    for (const variantName of variantNames) await captureScene(scene, variantName)
-  }
+  await Promise.all(Array.from({ length: Number(values.concurrency) }, runWorker))
 } finally {
   await browser.close()
   server.stop()

@@ -53,11 +53,20 @@ async function encodeJpeg (frame, maxSizePx) {
 }
 
 export function createBrowserThumbnailer ({ fileSystem, os }) {
+  let activeCount = 0
   return {
+    /** Exists only here: the screenshots wait until it is 0. */
+    getActiveCount: () => activeCount,
+
     async createThumbnail ({ sourcePath, kind, outputPath, maxSizePx }) {
-      const { frame, ...metadata } = await DECODERS[kind](fileSystem.getBytes(sourcePath), { maxSizePx, os })
-      await fileSystem.writeBytes(outputPath, await encodeJpeg(frame, maxSizePx))
-      return metadata
+      activeCount++
+      try {
+        const { frame, ...metadata } = await DECODERS[kind](fileSystem.getBytes(sourcePath), { maxSizePx, os })
+        await fileSystem.writeBytes(outputPath, await encodeJpeg(frame, maxSizePx))
+        return metadata
+      } finally {
+        activeCount--
+      }
     }
   }
 }
