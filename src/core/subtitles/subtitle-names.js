@@ -20,7 +20,7 @@ function splitTokens (tags) {
 }
 
 // `tags` is the part of a name that describes the track, such as ".en.forced" or "2_English".
-export function parseNameTags (tags) {
+function parseNameTags (tags) {
   let language = null
   let role = null
   const otherTokens = []
