@@ -14,8 +14,10 @@ export const SELECT_SUBTREE_IDS = `
   )
   SELECT id FROM subtree`
 
+// SQLite merges the parts of a UNION ALL in index order, where it would sort every match of an IN.
 function describeTypeGroups (typeGroups) {
-  return { from: NON_VAULT_FILES, where: `type_group IN (${typeGroups.map(() => '?').join(', ')})`, params: typeGroups, typeGroups }
+  const selects = typeGroups.map(() => 'SELECT * FROM non_vault_files WHERE type_group = ?')
+  return { from: `(${selects.join(' UNION ALL ')}) AS files`, where: '1', params: typeGroups, typeGroups }
 }
 
 function describeCategory (library, { categoryId }) {
