@@ -76,6 +76,8 @@ test('jumps through a long file when the scroll handle is dragged', async () => 
   const frame = await openDocument(page, { name: 'a.log', content: createLines(100_000, number => `line ${number}`) })
   // The handle shows only while the content scrolls.
   await getScroller(page).evaluate(scroller => setInterval(() => scroller.dispatchEvent(new Event('scroll')), 200))
+  // The handle's position is final only after the page transition.
+  await frame.owner().hover({ trial: true })
   await swipe(frame.locator('.scroll-handle.visible'), { dx: 0, dy: 400 })
   expect(await frame.getByText(/^line [4-6]\d{4}$/).first().textContent()).toMatch(/^line/)
 })

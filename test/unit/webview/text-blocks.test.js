@@ -34,9 +34,12 @@ const createLog = lineCount => Buffer.from(Array.from({ length: lineCount }, (_,
 
 test.each(Object.keys(ENCODERS))('yields exactly the lines of any %s file', async encoding => {
   const line = fc.tuple(fc.constantFrom('a', 'é ', '日本語 ', '😀 ', 'ਊ '), fc.oneof(fc.integer({ min: 1, max: 40 }), fc.integer({ min: 1, max: 15_000 })))
-    .map(([word, count]) => word.repeat(count))
-  await fc.assert(fc.asyncProperty(fc.array(line, { minLength: 1, maxLength: 24, size: 'max' }), fc.constantFrom('\n', '\r\n', '\r'), fc.boolean(), async (lines, lineEnd, hasFinalLineEnd) => {
-    const { blocks } = await openBlocks(ENCODERS[encoding](lines.join(lineEnd) + (hasFinalLineEnd ? lineEnd : '')), encoding)
+  const encode = ENCODERS[encoding]
+  const encodeLine = ([word, count]) => Buffer.alloc(encode(word).length * count, encode(word))
+  await fc.assert(fc.asyncProperty(fc.array(line, { minLength: 1, maxLength: 24, size: 'max' }), fc.constantFrom('\n', '\r\n', '\r'), fc.boolean(), async (repeatedWords, lineEnd, hasFinalLineEnd) => {
+    const lines = repeatedWords.map(([word, count]) => word.repeat(count))
+    const parts = repeatedWords.flatMap(repeatedWord => [encodeLine(repeatedWord), encode(lineEnd)])
+    const { blocks } = await openBlocks(Buffer.concat(hasFinalLineEnd ? parts : parts.slice(0, -1)), encoding)
     return (await readAllLines(blocks)).join('\n') === lines.join('\n') && await blocks.countLines() === lines.length
   }), { seed: 1, numRuns: 20 })
 })
