@@ -1,8 +1,8 @@
-import { open } from 'react-native-nitro-sqlite'
+import { NitroSQLite, open } from 'react-native-nitro-sqlite'
 
 import { database } from '#src/platform/database.js'
 
-jest.mock('react-native-nitro-sqlite', () => ({ open: jest.fn() }))
+jest.mock('react-native-nitro-sqlite', () => ({ open: jest.fn(), NitroSQLite: { native: { close: jest.fn() } } }))
 
 const connection = { executeAsync: jest.fn(), executeBatchAsync: jest.fn(), close: jest.fn() }
 
@@ -16,6 +16,14 @@ afterEach(() => database.close())
 test('opens one connection, since the library refuses a second', async () => {
   await database.open()
   expect(open.mock.calls).toEqual([[{ name: 'sheaf.db', location: 'store' }]])
+})
+
+test('replaces the native connection that a reload of the bundle left open', async () => {
+  await database.close()
+  open.mockImplementation(() => { throw new Error('Database sheaf.db is already open. There is already a connection to the database.') })
+  NitroSQLite.native.close.mockImplementation(() => open.mockReturnValue(connection))
+  await database.open()
+  expect(NitroSQLite.native.close).toHaveBeenCalledWith('sheaf.db')
 })
 
 test('returns the rows of a query', async () => {
