@@ -27,10 +27,20 @@ async function runWrite (path, sizeBytes, write) {
   }
 }
 
+// The library's code for a missing file differs by system and by call. `exists` cannot see a content:// URI.
+async function runRead (path, read) {
+  try {
+    return await read()
+  } catch (error) {
+    const isMissing = path.startsWith('/') && !await fs.exists(path)
+    throw isMissing ? new AppError('NOT_FOUND', `path ${path} does not exist`, { cause: error }) : error
+  }
+}
+
 // Android would overwrite the destination, where iOS rejects.
 async function transferFile (transfer, sourcePath, destinationPath) {
   if (await fs.exists(destinationPath)) throw new Error(`destinationPath ${destinationPath} already exists`)
-  await runWrite(destinationPath, 0, () => transfer(sourcePath, destinationPath, getProtection(destinationPath)))
+  await runRead(sourcePath, () => runWrite(destinationPath, 0, () => transfer(sourcePath, destinationPath, getProtection(destinationPath))))
 }
 
 function toStat (entry) {
@@ -38,11 +48,7 @@ function toStat (entry) {
 }
 
 async function statPath (path) {
-  try {
-    return toStat(await fs.stat(path))
-  } catch (error) {
-    throw await fs.exists(path) ? error : new AppError('NOT_FOUND', `path ${path} does not exist`, { cause: error })
-  }
+  return toStat(await runRead(path, () => fs.stat(path)))
 }
 
 // A length of 0 reads to the end on iOS, and a read at the end rejects on Android.
@@ -66,7 +72,8 @@ export const fileSystem = {
 
   // iOS may report a child under /private/var when its parent was given as /var.
   async listDirectory (path) {
-    return (await fs.readDir(path)).map(entry => ({ name: entry.name, path: `${path}/${entry.name}`, ...toStat(entry) }))
+    const entries = await runRead(path, () => fs.readDir(path))
+    return entries.map(entry => ({ name: entry.name, path: `${path}/${entry.name}`, ...toStat(entry) }))
   },
 
   makeDirectory (path, { isExcludedFromBackup } = {}) {
@@ -88,5 +95,5 @@ export const fileSystem = {
     if (await fs.exists(path)) await fs.unlink(path)
   },
 
-  hashFile: path => fs.hash(path, 'sha256')
+  hashFile: path => runRead(path, () => fs.hash(path, 'sha256'))
 }

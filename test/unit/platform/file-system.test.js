@@ -7,7 +7,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/caches',
   DocumentDirectoryPath: '/files',
   ...Object.fromEntries(
-    ['copyFile', 'exists', 'getFSInfo', 'mkdir', 'moveFile', 'pathForGroup', 'read', 'readDir', 'stat', 'unlink', 'writeFile'].map(name => [name, jest.fn()])
+    ['copyFile', 'exists', 'getFSInfo', 'hash', 'mkdir', 'moveFile', 'pathForGroup', 'read', 'readDir', 'stat', 'unlink', 'writeFile'].map(name => [name, jest.fn()])
   )
 }))
 
@@ -54,6 +54,7 @@ test.each([
   ['iOS', createNativeError('NSCocoaErrorDomain:640', 'The file couldn’t be saved.')],
   ['Android', createNativeError('RNFS', 'write failed: ENOSPC (No space left on device)')]
 ])('a full disk during a copy on %s is DISK_FULL', async (system, error) => {
+  fs.exists.mockImplementation(async path => path === '/a')
   fs.copyFile.mockRejectedValue(error)
   await expect(fileSystem.copyFile('/a', '/b')).rejects.toMatchObject({ code: 'DISK_FULL' })
 })
@@ -62,6 +63,22 @@ test('ENOENT from a write on a full disk is DISK_FULL', async () => {
   fs.writeFile.mockRejectedValue(createNativeError('ENOENT', 'ENOENT: no such file or directory'))
   fs.getFSInfo.mockResolvedValue({ freeSpace: 0 })
   await expect(fileSystem.writeBytes('/a', new Uint8Array(1))).rejects.toMatchObject({ code: 'DISK_FULL' })
+})
+
+test.each([
+  ['stat', 'stat'],
+  ['listDirectory', 'readDir'],
+  ['hashFile', 'hash'],
+  ['copyFile', 'copyFile'],
+  ['moveFile', 'moveFile']
+])('%s of a missing path is NOT_FOUND', async (methodName, libraryFunctionName) => {
+  fs[libraryFunctionName].mockRejectedValue(createNativeError('NSCocoaErrorDomain:260', 'There is no such file.'))
+  await expect(fileSystem[methodName]('/a', '/b')).rejects.toMatchObject({ code: 'NOT_FOUND' })
+})
+
+test('a full disk during a copy from a content URI is DISK_FULL', async () => {
+  fs.copyFile.mockRejectedValue(createNativeError('RNFS', 'write failed: ENOSPC (No space left on device)'))
+  await expect(fileSystem.copyFile('content://documents/1', '/b')).rejects.toMatchObject({ code: 'DISK_FULL' })
 })
 
 test('removing a missing path succeeds', async () => {
