@@ -9,7 +9,7 @@ export const documentPicker = {
   async pickFiles ({ allowsMultiple }) {
     try {
       const documents = await pick({ mode: 'import', allowMultiSelection: allowsMultiple })
-      return documents.map(({ uri, name, size }) => createPickedSource({ uri, name: name ?? '', sizeBytes: size }))
+      return documents.map(({ uri, name, size }) => createPickedSource({ uri, name, sizeBytes: size }))
     } catch (error) {
       if (error.code === errorCodes.OPERATION_CANCELED) return []
       throw error

@@ -1,5 +1,6 @@
 // The one path by which the app adds files: pickers, extraction, compression and copies.
 
+import { AppError } from '#src/core/errors.js'
 import { correctPhotoExtension } from '#src/core/formats/detect-format.js'
 import { createId } from '#src/core/utilities/create-id.js'
 
@@ -23,7 +24,13 @@ async function stageSource (library, { source, stagingDirectory, target, importe
   const stagedPath = `${stagingDirectory}/${id}`
   try {
     await source.writeTo(stagedPath)
-    const { sizeBytes } = await fileSystem.stat(stagedPath)
+    const { sizeBytes, isDirectory } = await fileSystem.stat(stagedPath)
+    // The iOS document picker offers a package, such as an .rtfd or a GarageBand project, as one item.
+    if (isDirectory) {
+      throw new AppError('UNSUPPORTED_SOURCE', `stageSource: source ${id} is a directory`, {
+        userMessage: 'This document is a folder of files. Compress it in Files, then import the zip.'
+      })
+    }
     return {
       id,
       stagedPath,

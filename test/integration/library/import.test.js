@@ -24,6 +24,11 @@ describe('importFiles', () => {
     expect(readText(library, file)).toBe('bytes')
   })
 
+  test('refuses a package, which the iOS picker delivers as a directory', async () => {
+    const { failures } = await importAll([{ name: 'Song.band', writeTo: path => library.fileSystem.makeDirectory(path) }])
+    expect(failures).toMatchObject([{ name: 'Song.band', code: 'UNSUPPORTED_SOURCE' }])
+  })
+
   test('imports a 0-byte file', async () => {
     expect(await importTestFile(library, { name: 'empty', content: '' })).toMatchObject({ sizeBytes: 0, typeGroup: 'other' })
   })

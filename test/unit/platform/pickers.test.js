@@ -45,6 +45,11 @@ describe('photoPicker', () => {
     expect(launchImageLibrary).toHaveBeenCalledWith({ mediaType: 'mixed', selectionLimit: 0, quality: 1, assetRepresentationMode: 'current' })
   })
 
+  test('gives an asset without a name an empty one', async () => {
+    launchImageLibrary.mockResolvedValue({ assets: [{ uri: 'file:///cache/1', fileName: null }] })
+    expect(await photoPicker.pickPhotos()).toMatchObject([{ name: '' }])
+  })
+
   test.each([
     [{ errorCode: 'permission' }, 'PERMISSION_DENIED'],
     [{ errorCode: 'others', errorMessage: 'write failed: ENOSPC (No space left on device)' }, 'DISK_FULL']
