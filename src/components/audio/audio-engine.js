@@ -10,7 +10,7 @@ import { useVaultActivity } from '#src/hooks/use-vault-activity.js'
 import { audioClock } from '#src/store/audio/clock.js'
 import { handleTrackEnd, handleTrackError } from '#src/store/audio/queue-thunks.js'
 import { isEngineMounted, pauseAudio, selectAudio } from '#src/store/audio/slice.js'
-import { checkSleepTimer } from '#src/store/audio/thunks.js'
+import { checkSleepTimer, closeAudio } from '#src/store/audio/thunks.js'
 import { handleTrackLoad, saveAudioPosition } from '#src/store/audio/track-thunks.js'
 
 import { useAudioInterruptions } from './use-audio-interruptions.js'
@@ -19,10 +19,15 @@ import { useMediaSession } from './use-media-session.js'
 const POSITION_SAVE_INTERVAL_MS = 5000
 
 export function AudioEngine () {
+  const dispatch = useDispatch()
   const audio = useSelector(selectAudio)
   useMediaSession(audio)
   useAudioInterruptions(audio)
   useVaultActivity(Boolean(audio.file?.isVault) && !audio.isPaused)
+
+  // The store outlives an Android activity, and the next activity would start the track again by itself.
+  useEffect(() => () => { dispatch(closeAudio()) }, [dispatch])
+
   return isEngineMounted(audio) ? <TrackPlayer key={audio.startCount} {...audio} /> : null
 }
 

@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native'
+
 import { setAudioRate } from '#src/store/audio/slice.js'
 import { renderAudioEngine, runAndSettle } from '#test/support/render-audio-engine.js'
 
@@ -60,4 +62,9 @@ test('is not updated by a progress event', async () => {
   const update = jest.spyOn(player.platform.mediaSession, 'update')
   await player.sendEngineEvent('onProgress', { positionMs: 250, durationMs: 1000 })
   expect(update).not.toHaveBeenCalled()
+})
+
+test('closes the track when the tree unmounts with its Android activity', () => {
+  screen.unmount()
+  expect([player.getAudio().file, getNowPlaying()]).toEqual([null, null])
 })
