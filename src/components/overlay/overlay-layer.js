@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets'
 
 import { useBackHandler } from '#src/hooks/use-back-handler.js'
+import { applyOpacity } from '#src/styles/palette.js'
 import { useTheme } from '#src/styles/theme.js'
 
 import { Portal } from './portal.js'
@@ -27,10 +28,13 @@ export function OverlayLayer ({ isOpen, onClose, onScrimPress = onClose, hasScri
   }, [isOpen, isMounted, progress, timing])
 
   if (!isMounted) return null
+
+  // On Android, Gesture Handler passes a touch through a view without a background to the gestures below it.
+  const backdropStyle = [StyleSheet.absoluteFill, !hasScrim && { backgroundColor: applyOpacity(colors.surface, 0.01) }]
   return (
     <Portal isOpen={isOpen}>
       {hasScrim && <Scrim progress={progress} color={colors.scrim} />}
-      {isOpen && <Pressable testID='scrim' aria-hidden tabIndex={-1} onPress={() => onScrimPress()} style={StyleSheet.absoluteFill} />}
+      {isOpen && <Pressable testID='scrim' aria-hidden tabIndex={-1} onPress={() => onScrimPress()} style={backdropStyle} />}
       {children(progress)}
     </Portal>
   )
