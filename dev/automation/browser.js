@@ -8,7 +8,7 @@ import { chromium } from 'playwright-core'
 const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
 const ACTION_TIMEOUT_MS = 45_000
 
-export const PHONE_VIEWPORT = { width: 390, height: 844 }
+const PHONE_VIEWPORT = { width: 390, height: 844 }
 
 function findChromium () {
   const candidates = EXECUTABLE_NAMES.flatMap(name => process.env.PATH.split(delimiter).map(directory => join(directory, name)))

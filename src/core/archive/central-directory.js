@@ -37,11 +37,16 @@ async function readEndRecord (readView, sizeBytes) {
 
   const locatorOffset = offset - ZIP64_LOCATOR_LENGTH
   if (locatorOffset < 0 || tail.getUint32(locatorOffset, true) !== ZIP64_LOCATOR_SIGNATURE) {
-    return { diskNumber: tail.getUint16(offset + 4, true), entryCount: tail.getUint16(offset + 10, true), position: tail.getUint32(offset + 16, true) }
+    return {
+      diskNumber: tail.getUint16(offset + 4, true),
+      entryCount: tail.getUint16(offset + 10, true),
+      length: tail.getUint32(offset + 12, true),
+      position: tail.getUint32(offset + 16, true)
+    }
   }
   const end = await readView(getUint64(tail, locatorOffset + 8), ZIP64_END_LENGTH)
   if (end.byteLength < ZIP64_END_LENGTH) throw createCorruptError('the zip64 end record is truncated')
-  return { diskNumber: end.getUint32(16, true), entryCount: getUint64(end, 32), position: getUint64(end, 48) }
+  return { diskNumber: end.getUint32(16, true), entryCount: getUint64(end, 32), length: getUint64(end, 40), position: getUint64(end, 48) }
 }
 
 function findExtraField (view, { startOffset, endOffset }, fieldId, minLength) {
@@ -118,5 +123,7 @@ export async function readCentralDirectory (fileSystem, { path, sizeBytes }) {
     if (offset === 0) throw createCorruptError(`entry ${entries.length} is truncated`)
     position += offset
   }
+  // Some tools let the 16-bit count overflow. The zip library would then leave out the rest without a word.
+  if (position < endRecord.position + endRecord.length) throw createCorruptError(`there are more entries than entryCount ${entries.length}`)
   return entries
 }

@@ -3,7 +3,7 @@
 import { AppError } from '#src/core/errors.js'
 import { getNameKey, getSortKey, normalizeName, validateName } from '#src/core/library/names.js'
 
-export const MAX_COLLECTION_NAME_LENGTH = 100
+const MAX_COLLECTION_NAME_LENGTH = 100
 
 function validateCollectionName (rawName) {
   const { length } = [...normalizeName(rawName)]

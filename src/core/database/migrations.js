@@ -15,7 +15,7 @@ const MIGRATIONS = [
   [libraryStatements, collectionStatements, audioStatements, videoStatements, searchStatements, storageStatements, providerStatements].flat()
 ]
 
-export async function getSchemaVersion (database) {
+async function getSchemaVersion (database) {
   const [row] = await database.query('PRAGMA user_version')
   return row.user_version
 }

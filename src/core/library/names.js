@@ -2,7 +2,7 @@
 
 import { AppError } from '#src/core/errors.js'
 
-export const MAX_NAME_LENGTH = 255
+const MAX_NAME_LENGTH = 255
 
 const FALLBACK_NAME = 'Untitled'
 const EXTENSION_PATTERN = /^(.+)\.([^.\s]{1,16})$/s

@@ -43,5 +43,6 @@ export async function recoverLibrary (library) {
   await recoverScope(library, { isVault: false })
   await recoverScope(library, { isVault: true })
   await recoverStoredFiles(library)
-  await processPendingImports(library, { skipsOpenRequests: true })
+  // A share that cannot be read must not keep the library closed. The app tries again, and reports, once it has a screen.
+  await Promise.allSettled([processPendingImports(library, { skipsOpenRequests: true })])
 }

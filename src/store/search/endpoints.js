@@ -16,7 +16,7 @@ const definePagedQuery = (readPage, providesTags) => ({
   providesTags
 })
 
-export const searchApi = api.enhanceEndpoints({ addTagTypes: ['SearchIndex'] }).injectEndpoints({
+const searchApi = api.enhanceEndpoints({ addTagTypes: ['SearchIndex'] }).injectEndpoints({
   endpoints: build => ({
     listRecentFiles: build.infiniteQuery(definePagedQuery(listRecentFiles, ['Items'])),
     searchNames: build.infiniteQuery(definePagedQuery(searchNames, ['Items'])),

@@ -7,10 +7,10 @@ import { linkSubtitle } from '#src/core/subtitles/link-subtitle.js'
 import { listLoadableSubtitles, listSubtitles } from '#src/core/subtitles/list-subtitles.js'
 import { loadSubtitles } from '#src/core/subtitles/load-subtitles.js'
 import { saveSubtitleSettings } from '#src/core/subtitles/subtitle-settings.js'
-import { api } from '#src/store/api.js'
+import { api, toQuery } from '#src/store/api.js'
 
 // A player keeps its changes in its own state, so the next one must read from the database. Cues are also large.
-const defineUncachedQuery = (coreFunction, options) => ({ query: args => library => coreFunction(library, args), keepUnusedDataFor: 0, ...options })
+const defineUncachedQuery = (coreFunction, options) => ({ query: toQuery(coreFunction), keepUnusedDataFor: 0, ...options })
 
 // For results that a rename or move of the file does not change.
 const byFileId = argumentName => ({
@@ -28,9 +28,9 @@ export const videoApi = api.enhanceEndpoints({ addTagTypes: ['SubtitleLinks'] })
       serializeQueryArgs: ({ queryArgs: { file, encoding, delayMs, textScale } }) => ({ fileId: file.id, encoding, delayMs, textScale })
     })),
 
-    saveTrackChoice: build.mutation({ query: args => library => saveTrackChoice(library, args) }),
-    saveSubtitleSettings: build.mutation({ query: args => library => saveSubtitleSettings(library, args) }),
-    linkSubtitle: build.mutation({ query: args => library => linkSubtitle(library, args), invalidatesTags: ['SubtitleLinks'] })
+    saveTrackChoice: build.mutation({ query: toQuery(saveTrackChoice) }),
+    saveSubtitleSettings: build.mutation({ query: toQuery(saveSubtitleSettings) }),
+    linkSubtitle: build.mutation({ query: toQuery(linkSubtitle), invalidatesTags: ['SubtitleLinks'] })
   })
 })
 

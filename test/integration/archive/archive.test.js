@@ -1,6 +1,7 @@
 import { TextReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js'
 import fc from 'fast-check'
 
+import { MAX_ENTRY_COUNT } from '#src/core/archive/central-directory.js'
 import { compressItems } from '#src/core/archive/compress-items.js'
 import { describeSkippedEntries } from '#src/core/archive/describe-skipped-entries.js'
 import { extractArchive, FREE_SPACE_MARGIN_BYTES } from '#src/core/archive/extract-archive.js'
@@ -66,6 +67,20 @@ describe('readArchive', () => {
 
   test('reads a central directory that spans several reads', async () => {
     expect(await readEntries(Array.from({ length: 3000 }, (_, index) => ({ name: `${'d'.repeat(100)}/${index}`, method: 0 })))).toHaveLength(3000)
+  })
+
+  test('refuses an archive that has more entries than it counts', async () => {
+    const bytes = buildZip([{ name: 'a.txt' }, { name: 'b.txt' }])
+    bytes.writeUInt16LE(1, bytes.length - 12)
+    await expect(readArchive(library, { file: await importZip(bytes) })).rejects.toMatchObject({ code: 'CORRUPT_ARCHIVE' })
+  })
+
+  test('refuses an archive that counts more entries than the limit', async () => {
+    const writer = new ZipWriter(new Uint8ArrayWriter(), { zip64: true })
+    await writer.add('a.txt', new TextReader('a'))
+    const bytes = Buffer.from(await writer.close())
+    bytes.writeUInt32LE(MAX_ENTRY_COUNT + 1, bytes.lastIndexOf('PK\x06\x06') + 32)
+    await expect(readArchive(library, { file: await importZip(bytes) })).rejects.toMatchObject({ code: 'TOO_MANY_ENTRIES' })
   })
 
   test('gives a listing or a message for the user for any mutated archive', async () => {

@@ -95,6 +95,13 @@ describe('processPendingImports', () => {
     expect(await listNames(await launchLibrary(platform), INBOX_DIRECTORY_ID)).toEqual(['early.txt'])
   })
 
+  test('a shared file that cannot be read at launch is imported by the next call', async () => {
+    await shareFile(library.platform, 'notes')
+    jest.spyOn(library.fileSystem, 'readBytes').mockRejectedValueOnce(new Error('EPERM'))
+    await processPendingImports(await launchLibrary(library.platform))
+    expect(await listNames(library, INBOX_DIRECTORY_ID)).toEqual(['notes'])
+  })
+
   test('imports a shared file once when two calls overlap', async () => {
     await shareFile(library.platform, 'a.txt')
     await Promise.all([processPendingImports(library), processPendingImports(library)])
