@@ -7,6 +7,9 @@ export const fonts = {
   display: 'DepartureMono-Regular'
 }
 
+// Text in a bar that does not scroll grows less, so that the content keeps its room, as in the system's own bars.
+export const MAX_BAR_FONT_SCALE = 1.4
+
 export const typography = {
   display: { fontFamily: fonts.display, fontSize: 28, lineHeight: 34 },
   title: { fontFamily: fonts.display, fontSize: 22, lineHeight: 28 },

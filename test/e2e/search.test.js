@@ -1,5 +1,5 @@
 import { seedDirectory, seedFiles } from '#dev/automation/files.js'
-import { chooseOption, getButton, getDialog, getRow, openTab, submitName } from '#dev/automation/organize.js'
+import { chooseItemAction, chooseOption, getButton, getDialog, getRow, openTab, submitName } from '#dev/automation/organize.js'
 import { getResultRows, getSearchField, searchFor } from '#dev/automation/search.js'
 import { getVideoTimeMs, waitForPlayback } from '#dev/automation/video.js'
 import { openApp } from '#test/support/chromium/open-app.js'
@@ -116,9 +116,7 @@ test('loads further content matches while scrolling', async () => {
 test('shows a rename from the result\'s menu at once', async () => {
   const page = await openSearch([{ name: 'draft.jpg' }])
   await searchFor(page, 'draft')
-  // A held mouse button, because Chromium ends a simulated long touch with a click, which lands on the menu's scrim.
-  await getResultRows(page, 'name').click({ delay: 900 })
-  await chooseOption(page, 'Rename')
+  await chooseItemAction(page, 'draft.jpg', 'Rename')
   await submitName(page, 'last draft.jpg')
   await getRow(page, 'last draft.jpg').waitFor()
   expect(await getResultRows(page, 'name').count()).toBe(1)

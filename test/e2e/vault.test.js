@@ -1,6 +1,6 @@
 import { seedFiles } from '#dev/automation/files.js'
 import { browseTo, chooseItemAction, getButton, getDialog, getRow, openTab } from '#dev/automation/organize.js'
-import { openVault, setAppState, setUnlockResult } from '#dev/automation/vault.js'
+import { enableVault, openVault, setAppState, setUnlockResult } from '#dev/automation/vault.js'
 import { VAULT_DIRECTORY_ID } from '#src/core/library/system-directories.js'
 import { openApp } from '#test/support/chromium/open-app.js'
 
@@ -110,6 +110,7 @@ test('the route of a vault directory shows the prompt while locked', async () =>
     route: `/browse/directory/${VAULT_DIRECTORY_ID}`,
     beforeLaunch: [controls => controls.setUnlockResult('cancelled')]
   })
+  await enableVault(lockedPage)
   await lockedPage.getByText('Unlock was cancelled.').waitFor()
   expect(await lockedPage.evaluate(() => window.sheaf.platform.authenticator.promptCount)).toBe(1)
 })

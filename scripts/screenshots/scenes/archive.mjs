@@ -4,7 +4,7 @@ import { seedFiles } from '#dev/automation/files.js'
 import { getButton, getRow } from '#dev/automation/organize.js'
 import { buildZip } from '#test/support/build-zip.js'
 
-const ARCHIVE_NAME = 'brand-assets-2027.zip'
+const ARCHIVE_NAME = 'press-kit-2027.zip'
 const ENTRIES = [
   { name: 'logo/mark.svg', declaredSize: 6_000 },
   { name: 'logo/mark@3x.png', declaredSize: 212_000 },

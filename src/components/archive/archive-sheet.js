@@ -21,7 +21,6 @@ import { sizes, spacing } from '#src/styles/spacing.js'
 import { ArchiveEntryRow } from './archive-entry-row.js'
 import { useExtraction } from './use-extraction.js'
 
-// The sheet shrinks to fit a shorter window.
 const SHEET_HEIGHT = 540
 
 export function ArchiveSheet ({ file, isOpen, onClose }) {
@@ -53,7 +52,7 @@ export function ArchiveSheet ({ file, isOpen, onClose }) {
       leading={<TypeTile file={file} size={sizes.thumbnail} />}
       footer={footer}
       isScrollable={false}
-      height={SHEET_HEIGHT}
+      scalableHeight={SHEET_HEIGHT}
     >
       <ArchiveEntries archive={archive} error={error} onOpenInOtherApp={() => openInOtherApp(file)} />
     </Sheet>
@@ -82,21 +81,20 @@ function ArchiveEntries ({ archive, error, onOpenInOtherApp }) {
 }
 
 function ExtractionControls ({ extraction: { job, errorMessage, cancel }, isDisabled, onExtractHere, onExtractTo }) {
-  if (job) return <View style={styles.footer}><JobProgress label={job.label} progress={job.progress} onCancel={cancel} /></View>
+  if (job) return <JobProgress label={job.label} progress={job.progress} onCancel={cancel} />
   return (
-    <View style={styles.footer}>
+    <>
       {errorMessage && <Banner tone='error' message={errorMessage} />}
       <View style={styles.buttons}>
         <Button label='Extract to…' variant='secondary' isDisabled={isDisabled} onPress={onExtractTo} style={styles.button} />
         <Button label='Extract here' isDisabled={isDisabled} onPress={onExtractHere} style={styles.button} />
       </View>
-    </View>
+    </>
   )
 }
 
 const styles = StyleSheet.create({
   warning: { marginHorizontal: spacing.page, marginVertical: spacing.xs },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingTop: spacing.md, paddingBottom: spacing.xs },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1 }
 })

@@ -12,6 +12,7 @@ import { Text } from '#src/components/common/text.js'
 import { Touchable } from '#src/components/common/touchable.js'
 import { getOptionLabel, SORT_DIRECTION_OPTIONS, SORT_KEY_OPTIONS } from '#src/components/file/sort-options.js'
 import { spacing } from '#src/styles/spacing.js'
+import { MAX_BAR_FONT_SCALE } from '#src/styles/typography.js'
 
 import { SortSheet } from './sort-sheet.js'
 
@@ -29,7 +30,7 @@ export function SortButton ({ order, onChange, keyOptions = SORT_KEY_OPTIONS, is
         ? <IconButton icon={ArrowUpDown} {...buttonProps} />
         : (
           <Touchable style={styles.button} {...buttonProps}>
-            <Text variant='meta' numberOfLines={1}>{keyLabel}</Text>
+            <Text variant='meta' maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} numberOfLines={1}>{keyLabel}</Text>
             <Icon icon={order.sortDirection === 'asc' ? ArrowUp : ArrowDown} size={13} color='textSecondary' />
           </Touchable>
           )}

@@ -1,7 +1,6 @@
 // Chooses a sort key and a direction. It stays open, so that both can be set in one visit.
 
 import Check from 'lucide-react-native/icons/check'
-import { StyleSheet } from 'react-native'
 
 import { Divider } from '#src/components/common/divider.js'
 import { Icon } from '#src/components/common/icon.js'
@@ -9,30 +8,25 @@ import { Row } from '#src/components/common/row.js'
 import { SegmentedControl } from '#src/components/common/segmented-control.js'
 import { Sheet } from '#src/components/common/sheet.js'
 import { SORT_DIRECTION_OPTIONS } from '#src/components/file/sort-options.js'
-import { spacing } from '#src/styles/spacing.js'
 
 export function SortSheet ({ isOpen, onClose, keyOptions, order, onChange }) {
+  const directionControl = (
+    <SegmentedControl
+      isFullWidth
+      label='Direction'
+      options={SORT_DIRECTION_OPTIONS}
+      value={order.sortDirection}
+      onChange={sortDirection => onChange({ sortDirection })}
+    />
+  )
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title='Sort by'>
+    <Sheet isOpen={isOpen} onClose={onClose} title='Sort by' footer={directionControl}>
       <Divider />
       {keyOptions.map(({ value, label }) => (
         <Row key={value} label={label} isSelected={value === order.sortKey} onPress={() => onChange({ sortKey: value })}>
           {value === order.sortKey && <Icon icon={Check} size={18} color='accent' />}
         </Row>
       ))}
-      <Divider />
-      <SegmentedControl
-        isFullWidth
-        label='Direction'
-        options={SORT_DIRECTION_OPTIONS}
-        value={order.sortDirection}
-        onChange={sortDirection => onChange({ sortDirection })}
-        style={styles.direction}
-      />
     </Sheet>
   )
 }
-
-const styles = StyleSheet.create({
-  direction: { marginHorizontal: spacing.page, marginTop: spacing.md, marginBottom: spacing.xs }
-})

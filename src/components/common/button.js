@@ -9,13 +9,19 @@ import { Touchable } from './touchable.js'
 
 const LABEL_COLORS = { primary: 'onAccent', secondary: 'text', destructive: 'onAccent', text: 'accent' }
 
-export function Button ({ label, icon, variant = 'primary', color = LABEL_COLORS[variant], style, ...touchableProps }) {
+export function Button ({ label, icon, variant = 'primary', color = LABEL_COLORS[variant], maxFontSizeMultiplier, style, ...touchableProps }) {
   const styles = useStyles()
   const isBoxed = variant !== 'text'
   return (
     <Touchable label={label} style={[styles.button, isBoxed && styles.box, styles[variant], style]} {...touchableProps}>
       {icon && <Icon icon={icon} size={18} color={color} />}
-      <Text variant={isBoxed ? 'secondary' : 'body'} color={color} isBold={isBoxed} style={[styles.label, isBoxed && styles.boxLabel]}>
+      <Text
+        variant={isBoxed ? 'secondary' : 'body'}
+        color={color}
+        isBold={isBoxed}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={[styles.label, isBoxed && styles.boxLabel]}
+      >
         {label}
       </Text>
     </Touchable>

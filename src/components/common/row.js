@@ -20,7 +20,7 @@ export function Row ({
     <>
       {leading}
       {icon && <Icon icon={icon} color={iconColor ?? labelColor ?? 'textSecondary'} />}
-      <View style={[styles.content, children && styles.wrappingContent]}>
+      <View style={[styles.content, children && !detail && styles.wrappingContent]}>
         <View style={styles.labels}>
           <Text color={labelColor} numberOfLines={numberOfLines}>{label}</Text>
           {Boolean(detail) && <Text variant='meta'>{detail}</Text>}
@@ -51,7 +51,7 @@ const useStyles = createStyles(({ colors }) => ({
   row: { minHeight: sizes.row, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   selected: { backgroundColor: colors.accentWash },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
-  // A control that does not fit beside the label moves below it.
+  // A control that does not fit beside the label moves below it. A detail line wraps instead.
   wrappingContent: { flexWrap: 'wrap' },
   labels: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
   value: { maxWidth: '50%', textAlign: 'right' }

@@ -26,10 +26,14 @@ export function Sheet ({ isOpen, onClose, hasScrim, ...panelProps }) {
   )
 }
 
-function SheetPanel ({ progress, isOpen, onClose, title, subtitle, leading, header, footer, label = title, isScrollable = true, height, children }) {
+// scalableHeight is a height that grows with the system font size. Either height shrinks to fit the window.
+function SheetPanel ({
+  progress, isOpen, onClose, title, subtitle, leading, header, footer, label = title, isScrollable = true, height, scalableHeight, children
+}) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
-  const panelHeight = useSharedValue(useWindowDimensions().height)
+  const { height: windowHeight, fontScale } = useWindowDimensions()
+  const panelHeight = useSharedValue(windowHeight)
   const dragDistance = useSharedValue(0)
   const requestClose = () => onClose()
 
@@ -54,7 +58,7 @@ function SheetPanel ({ progress, isOpen, onClose, title, subtitle, leading, head
         accessibilityLabel={label}
         onAccessibilityEscape={requestClose}
         onLayout={event => panelHeight.set(event.nativeEvent.layout.height)}
-        style={[styles.panel, { height, paddingBottom: Math.max(insets.bottom, spacing.sm) }, slideStyle]}
+        style={[styles.panel, { height: scalableHeight ? scalableHeight * Math.max(1, fontScale) : height, paddingBottom: Math.max(insets.bottom, spacing.sm) }, slideStyle]}
       >
         <GestureDetector gesture={dragGesture}>
           <View testID='sheet-header' collapsable={false}>
@@ -72,7 +76,7 @@ function SheetPanel ({ progress, isOpen, onClose, title, subtitle, leading, head
         {isScrollable
           ? <ScrollView keyboardShouldPersistTaps='handled' alwaysBounceVertical={false}>{children}</ScrollView>
           : <View style={styles.body}>{children}</View>}
-        {footer}
+        {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
     </View>
   )
@@ -92,5 +96,13 @@ const useStyles = createStyles(({ colors }) => ({
   handle: { width: 36, height: 3, alignSelf: 'center', marginTop: spacing.sm, marginBottom: 9, backgroundColor: colors.border },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingLeft: spacing.page, paddingRight: spacing.xs, paddingBottom: spacing.sm },
   titles: { flex: 1 },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+    borderTopWidth: sizes.line,
+    borderColor: colors.divider
+  },
   body: { flexGrow: 1, flexShrink: 1 }
 }))

@@ -8,6 +8,7 @@ import { Touchable } from '#src/components/common/touchable.js'
 import { ROOT_DIRECTORY_ID } from '#src/core/library/system-directories.js'
 import { BROWSE_PATH, getDirectoryPath } from '#src/hooks/route-paths.js'
 import { sizes, spacing } from '#src/styles/spacing.js'
+import { MAX_BAR_FONT_SCALE } from '#src/styles/typography.js'
 
 const MAX_SEGMENT_WIDTH = 180
 
@@ -29,12 +30,12 @@ export function Breadcrumbs ({ segments, onSelect }) {
       {segments.slice(0, -1).map(({ id, name }) => (
         <Fragment key={id}>
           <Touchable label={`Go to ${name}`} onPress={() => onSelect(id)} style={styles.ancestor}>
-            <Text variant='meta' numberOfLines={1}>{name}</Text>
+            <Text variant='meta' maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} numberOfLines={1}>{name}</Text>
           </Touchable>
-          <Text variant='meta' aria-hidden>/</Text>
+          <Text variant='meta' maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} aria-hidden>/</Text>
         </Fragment>
       ))}
-      <Text variant='meta' color='text' isBold numberOfLines={1} style={styles.current}>{segments.at(-1)?.name}</Text>
+      <Text variant='meta' maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} color='text' isBold numberOfLines={1} style={styles.current}>{segments.at(-1)?.name}</Text>
     </ScrollView>
   )
 }

@@ -3,7 +3,7 @@
 import { FlashList } from '@shopify/flash-list'
 import FolderPlus from 'lucide-react-native/icons/folder-plus'
 import { useState } from 'react'
-import { View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { Button } from '#src/components/common/button.js'
 import { Divider } from '#src/components/common/divider.js'
@@ -13,8 +13,7 @@ import { Text } from '#src/components/common/text.js'
 import { ROOT_DIRECTORY_ID, VAULT_DIRECTORY_ID } from '#src/core/library/system-directories.js'
 import { useListing } from '#src/hooks/use-listing.js'
 import { useGetAncestorsQuery } from '#src/store/library/endpoints.js'
-import { createStyles } from '#src/styles/create-styles.js'
-import { sizes, spacing } from '#src/styles/spacing.js'
+import { spacing } from '#src/styles/spacing.js'
 
 import { Breadcrumbs } from './breadcrumbs.js'
 import { DirectoryRow } from './directory-row.js'
@@ -22,14 +21,12 @@ import { ListingState } from './listing-state.js'
 import { Toolbar } from './toolbar.js'
 import { usePromptNewDirectory } from './use-prompt-new-directory.js'
 
-// The sheet shrinks to fit a shorter window.
 const SHEET_HEIGHT = 580
 
 // The Browse root holds directories only, so a caller that places files passes allowsRoot: false.
 export function DirectoryPicker ({
   isOpen, onClose, title, subtitle, confirmLabel, isVault = false, allowsRoot = true, disabledDirectoryIds = []
 }) {
-  const styles = useStyles()
   const promptNewDirectory = usePromptNewDirectory()
   const [directoryId, setDirectoryId] = useState(isVault ? VAULT_DIRECTORY_ID : ROOT_DIRECTORY_ID)
   const { data: ancestors = [] } = useGetAncestorsQuery({ directoryId })
@@ -42,14 +39,10 @@ export function DirectoryPicker ({
     if (newDirectory) setDirectoryId(newDirectory.id)
   }
 
-  const footer = (
-    <View style={styles.footer}>
-      <Button label={isAllowed ? confirmLabel : 'Choose a folder'} isDisabled={!canConfirm} onPress={() => onClose(directory)} />
-    </View>
-  )
+  const footer = <Button label={isAllowed ? confirmLabel : 'Choose a folder'} isDisabled={!canConfirm} onPress={() => onClose(directory)} />
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={title} subtitle={subtitle} footer={footer} isScrollable={false} height={SHEET_HEIGHT}>
+    <Sheet isOpen={isOpen} onClose={onClose} title={title} subtitle={subtitle} footer={footer} isScrollable={false} scalableHeight={SHEET_HEIGHT}>
       <Divider />
       <Toolbar>
         <Breadcrumbs segments={ancestors} onSelect={setDirectoryId} />
@@ -61,7 +54,6 @@ export function DirectoryPicker ({
 }
 
 function Subdirectories ({ directoryId, disabledDirectoryIds, onSelect }) {
-  const styles = useStyles()
   const query = useListing({ listing: { source: { type: 'directory', directoryId }, sortKey: 'name', sortDirection: 'asc' }, itemKind: 'directory' })
   return (
     <ListingState query={query} emptyState={<Text variant='secondary' style={styles.emptyMessage}>No folders inside this one</Text>}>
@@ -78,7 +70,6 @@ function Subdirectories ({ directoryId, disabledDirectoryIds, onSelect }) {
   )
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  emptyMessage: { padding: spacing.xl, textAlign: 'center' },
-  footer: { paddingHorizontal: spacing.page, paddingTop: spacing.md, paddingBottom: spacing.xs, borderTopWidth: sizes.line, borderColor: colors.divider }
-}))
+const styles = StyleSheet.create({
+  emptyMessage: { padding: spacing.xl, textAlign: 'center' }
+})

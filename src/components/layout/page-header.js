@@ -4,13 +4,14 @@ import { StyleSheet, View } from 'react-native'
 
 import { Text } from '#src/components/common/text.js'
 import { spacing } from '#src/styles/spacing.js'
+import { MAX_BAR_FONT_SCALE } from '#src/styles/typography.js'
 
 export function PageHeader ({ title, subtitle, actions }) {
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
         <Text variant='display' accessibilityRole='header' style={styles.title}>{title}</Text>
-        {Boolean(subtitle) && <Text variant='meta'>{subtitle}</Text>}
+        {Boolean(subtitle) && <Text variant='meta' maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>{subtitle}</Text>}
       </View>
       <View style={styles.actions}>{actions}</View>
     </View>

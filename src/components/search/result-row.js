@@ -1,9 +1,11 @@
 // One search result: the file, the snippet of a content match, and where the hit is.
 
+import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Play from 'lucide-react-native/icons/play'
 import { StyleSheet, View } from 'react-native'
 
 import { FileName } from '#src/components/common/file-name.js'
+import { IconButton } from '#src/components/common/icon-button.js'
 import { Icon } from '#src/components/common/icon.js'
 import { Text } from '#src/components/common/text.js'
 import { Touchable } from '#src/components/common/touchable.js'
@@ -14,7 +16,6 @@ import { sizes, spacing } from '#src/styles/spacing.js'
 import { HighlightedText } from './highlighted-text.js'
 
 const POSITION_UNITS = ['line', 'page', 'slide', 'sheet']
-const ACCESSIBILITY_ACTIONS = [{ name: 'showMenu', label: 'File actions' }]
 
 function describeDetail ({ file, position = {} }) {
   if (position.timeMs !== undefined) return `play from ${formatDuration(position.timeMs)}`
@@ -29,34 +30,38 @@ export function ResultRow ({ result, onShowMenu, ...touchableProps }) {
   const label = [file.name, snippet?.text, directoryPath, detail].filter(Boolean).join(', ')
 
   return (
-    <Touchable
-      label={label}
-      feedback='highlight'
-      onLongPress={onShowMenu}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={onShowMenu}
-      style={[styles.row, snippet && styles.snippetRow]}
-      {...touchableProps}
-    >
-      <FileThumbnail file={file} />
-      <View style={styles.lines}>
-        {highlightedName ? <HighlightedText excerpt={highlightedName} /> : <FileName name={file.name} />}
-        {snippet && <HighlightedText excerpt={snippet} variant='secondary' isQuoted={isDialogue} />}
-        <View style={styles.details}>
-          <Text variant='meta' color='textTertiary' numberOfLines={1} ellipsizeMode='head' style={styles.path}>{directoryPath}</Text>
-          <View style={styles.detail}>
-            <Text variant='meta' color='textTertiary'>·</Text>
-            {isDialogue && <Icon icon={Play} size={9} color='accent' isFilled />}
-            <Text variant='meta' color={isDialogue ? 'accent' : 'textTertiary'}>{detail}</Text>
+    <View>
+      <Touchable label={label} feedback='highlight' onLongPress={onShowMenu} style={[styles.row, snippet && styles.snippetRow]} {...touchableProps}>
+        <FileThumbnail file={file} />
+        <View style={styles.lines}>
+          {highlightedName ? <HighlightedText excerpt={highlightedName} /> : <FileName name={file.name} />}
+          {snippet && <HighlightedText excerpt={snippet} variant='secondary' isQuoted={isDialogue} />}
+          <View style={styles.details}>
+            <Text variant='meta' color='textTertiary' numberOfLines={1} ellipsizeMode='head' style={styles.path}>{directoryPath}</Text>
+            <View style={styles.detail}>
+              <Text variant='meta' color='textTertiary'>·</Text>
+              {isDialogue && <Icon icon={Play} size={9} color='accent' isFilled />}
+              <Text variant='meta' color={isDialogue ? 'accent' : 'textTertiary'}>{detail}</Text>
+            </View>
           </View>
         </View>
-      </View>
-    </Touchable>
+      </Touchable>
+      <IconButton icon={Ellipsis} size={20} color='textSecondary' label={`Actions for ${file.name}`} onPress={onShowMenu} style={styles.menuButton} />
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.fileRow, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.page, paddingVertical: spacing.sm },
+  row: {
+    minHeight: sizes.fileRow,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.page,
+    paddingRight: sizes.touchTarget + spacing.xs,
+    paddingVertical: spacing.sm
+  },
+  menuButton: { position: 'absolute', top: (sizes.fileRow - sizes.touchTarget) / 2, right: spacing.xs },
   snippetRow: { alignItems: 'flex-start', paddingVertical: 10 },
   lines: { flex: 1, gap: spacing.xxs },
   details: { flexDirection: 'row', alignItems: 'center', gap: 7 },

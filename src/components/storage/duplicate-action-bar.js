@@ -16,6 +16,7 @@ import { useBackHandler } from '#src/hooks/use-back-handler.js'
 import { deleteSelection } from '#src/store/library/operations.js'
 import { showErrorToast, showToast } from '#src/store/toasts.js'
 import { sizes, spacing } from '#src/styles/spacing.js'
+import { MAX_BAR_FONT_SCALE } from '#src/styles/typography.js'
 
 function describeFullySelectedGroups ([firstGroup, ...otherGroups]) {
   const others = otherGroups.length > 0 ? ` and of ${formatCount(otherGroups.length, 'other file')}` : ''
@@ -55,10 +56,10 @@ export function DuplicateActionBar ({ selection: { fileIds, sizeBytes, fullySele
         <View style={styles.bar}>
           <IconButton icon={X} size={20} label='Clear selection' onPress={onClear} />
           <View style={styles.summary}>
-            <Text variant='secondary' color='text' isBold>{`${formatNumber(fileIds.length)} selected`}</Text>
-            <Text variant='meta'>{formatSize(sizeBytes)}</Text>
+            <Text variant='secondary' color='text' isBold maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>{`${formatNumber(fileIds.length)} selected`}</Text>
+            <Text variant='meta' maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>{formatSize(sizeBytes)}</Text>
           </View>
-          <Button variant='destructive' icon={Trash2} label='Delete' onPress={deleteCopies} style={styles.button} />
+          <Button variant='destructive' icon={Trash2} label='Delete' maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} onPress={deleteCopies} style={styles.button} />
         </View>
       </BottomBar>
     </TabBarOverride>

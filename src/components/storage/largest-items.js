@@ -1,7 +1,7 @@
 // The largest files and directories, each with a bar relative to the largest.
 
 import { Fragment } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useNavigate } from 'react-router-native'
 
 import { Divider } from '#src/components/common/divider.js'
@@ -17,6 +17,8 @@ import { sizes, spacing } from '#src/styles/spacing.js'
 import { useTheme } from '#src/styles/theme.js'
 
 const PREVIEW_FILE_COUNT = 5
+// In a narrower window, or with larger text, the size goes below the name.
+const MIN_INLINE_WIDTH = 280
 
 export function LargestFiles ({ files }) {
   const navigate = useNavigate()
@@ -50,6 +52,8 @@ export function LargestDirectories ({ directories }) {
 }
 
 function SizeRanking ({ label, rows, children }) {
+  const { width, fontScale } = useWindowDimensions()
+  const isInline = width / fontScale >= MIN_INLINE_WIDTH
   if (rows.length === 0) return null
   return (
     <View style={styles.ranking}>
@@ -60,8 +64,8 @@ function SizeRanking ({ label, rows, children }) {
           <Touchable label={`${item.name}, ${formatSize(item.sizeBytes)}`} feedback='highlight' onPress={onPress} style={styles.row}>
             <ItemThumbnail item={item} />
             <View style={styles.details}>
-              <View style={styles.line}>
-                <FileName name={item.name} style={styles.name} />
+              <View style={isInline && styles.line}>
+                <FileName name={item.name} style={isInline && styles.name} />
                 <Text variant='secondary' color='text'>{formatSize(item.sizeBytes)}</Text>
               </View>
               <ProgressBar progress={item.sizeBytes / rows[0].sizeBytes} color={color} />

@@ -2,10 +2,15 @@
 
 import { useSelector } from 'react-redux'
 
+import { useSettings } from '#src/hooks/use-settings.js'
 import { selectIsVaultUnlocked } from '#src/store/vault/slice.js'
 
 import { VaultLockScreen } from './vault-lock-screen.js'
+import { VaultOffScreen } from './vault-off-screen.js'
 
 export function VaultGate ({ children = null }) {
-  return useSelector(selectIsVaultUnlocked) ? children : <VaultLockScreen />
+  const [{ isVaultEnabled }] = useSettings()
+  const isUnlocked = useSelector(selectIsVaultUnlocked)
+  if (isUnlocked) return children
+  return isVaultEnabled ? <VaultLockScreen /> : <VaultOffScreen />
 }

@@ -9,6 +9,7 @@ import { toSelection } from '#src/components/file/actions/action-target.js'
 import { formatNumber, formatSize } from '#src/core/formats/format-values.js'
 import { useGetSelectionTotalsQuery } from '#src/store/library/endpoints.js'
 import { spacing } from '#src/styles/spacing.js'
+import { MAX_BAR_FONT_SCALE } from '#src/styles/typography.js'
 
 const MIN_SINGLE_LINE_WIDTH = 375
 
@@ -29,14 +30,15 @@ export function SelectionHeader ({ selection, minHeight }) {
   const sizeSuffix = selectedItems.length > 0 ? separator + formatSize(sizeBytes) : ''
   return (
     <View style={[styles.header, { minHeight }]}>
-      <Button variant='text' color='textSecondary' label='Cancel' onPress={endSelection} />
-      <Text isBold accessibilityRole='header' aria-live='polite' style={styles.title}>
+      <Button variant='text' color='textSecondary' label='Cancel' maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} onPress={endSelection} />
+      <Text isBold accessibilityRole='header' aria-live='polite' maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.title}>
         {`${formatNumber(selectedItems.length)} selected${sizeSuffix}`}
       </Text>
       <Button
         variant='text'
         label={isAllSelected ? 'None' : 'All'}
         accessibilityLabel={isAllSelected ? 'Select none' : 'Select all'}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         onPress={isAllSelected ? selectNone : selectAll}
         style={styles.toggle}
       />
