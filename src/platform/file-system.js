@@ -7,7 +7,7 @@ import { Platform } from 'react-native'
 import { AppError } from '#src/core/errors.js'
 
 const APP_GROUP_ID = 'group.app.sheaf.files'
-const VAULT_PATH_PATTERN = /\/store\/vault(\/|$)/
+const VAULT_PATH_PATTERN = /\/(store|share)\/vault(\/|$)/
 
 // Below this, a failed write is put down to a full disk: some calls report ENOENT whatever the cause.
 const LOW_SPACE_BYTES = 1_000_000

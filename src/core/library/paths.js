@@ -37,7 +37,7 @@ export function createPaths ({ storeDirectory, cacheDirectory }) {
     cacheDirectory,
     databasePath: `${storeDirectory}/${DATABASE_NAME}`,
     // Android shares files only from the cache directory, so copies of vault files go here too.
-    getShareDirectory: () => `${cacheDirectory}/share`,
+    getShareDirectory: ({ isVault } = {}) => `${cacheDirectory}/share${isVault ? '/vault' : ''}`,
     resolvePath,
     getFilesDirectory: ({ isVault }) => isVault ? vaultDirectory : `${storeDirectory}/files`,
     getPendingDirectory: ({ isVault }) => `${getStoreRoot(isVault)}/pending-imports`,

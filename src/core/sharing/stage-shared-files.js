@@ -39,12 +39,12 @@ async function copyFiles (library, { files, paths, signal, onProgress }) {
 export async function stageSharedFiles (library, { fileIds, signal, onProgress }) {
   const { fileSystem } = library
   const files = await readSharedFiles(library, fileIds)
-  const shareDirectory = library.paths.getShareDirectory()
+  const shareDirectory = library.paths.getShareDirectory({ isVault: files.some(file => file.isVault) })
   // An Android URI grant covers a path, so a reused path would expose a later file to an earlier receiver.
   const outputDirectory = `${shareDirectory}/${createId()}`
   const paths = getStagedNames(files.map(file => file.name)).map(name => `${outputDirectory}/${name}`)
 
-  await fileSystem.remove(shareDirectory)
+  await fileSystem.remove(library.paths.getShareDirectory())
   try {
     await fileSystem.makeDirectory(outputDirectory)
     await copyFiles(library, { files, paths, signal, onProgress })

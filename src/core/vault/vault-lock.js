@@ -17,7 +17,7 @@ export function createVaultLock (library, { getAutoLockSeconds }) {
     if (!hasSessionToEnd || appState.getState() !== 'active') return
     hasSessionToEnd = false
     await privacyCover.setEnabled(false)
-    await library.fileSystem.remove(library.paths.getShareDirectory())
+    await library.fileSystem.remove(library.paths.getShareDirectory({ isVault: true }))
   }
 
   function lock () {

@@ -97,3 +97,11 @@ test('locking removes the share copies of vault files', async () => {
   await new Promise(resolve => setImmediate(resolve))
   expect(listLeakingPaths()).toEqual([])
 })
+
+test('locking keeps the share copies of other files', async () => {
+  await store.dispatch(unlockVault())
+  const paths = await stageSharedFiles(library, { fileIds: [file.id] })
+  store.dispatch(lockVault())
+  await new Promise(resolve => setImmediate(resolve))
+  expect(await library.fileSystem.exists(paths[0])).toBe(true)
+})

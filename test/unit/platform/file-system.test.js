@@ -39,6 +39,7 @@ test.each([['of length 0', { position: 0, length: 0 }], ['at the end', { positio
 
 test.each([
   ['/group/store/vault/1.jpg', 'NSFileProtectionComplete'],
+  ['/caches/sheaf/share/vault/1/a.jpg', 'NSFileProtectionComplete'],
   ['/group/store/files/1.jpg', 'NSFileProtectionCompleteUntilFirstUserAuthentication']
 ])('a move to %s sets %s', async (path, protection) => {
   await fileSystem.moveFile('/source', path)
