@@ -7,7 +7,7 @@ import { getStemKey, isNamedByTagsOnly, matchSubtitleName, SUBTITLE_DIRECTORY_NA
 
 async function findLinkedVideo (library, subtitleFile) {
   const [row] = await library.database.query(
-    'SELECT files.* FROM subtitle_links JOIN files ON files.id = video_file_id WHERE subtitle_file_id = ? LIMIT 1',
+    'SELECT files.* FROM usable_subtitle_links JOIN files ON files.id = video_file_id WHERE subtitle_file_id = ? LIMIT 1',
     [subtitleFile.id]
   )
   return row ? toFile(row) : null

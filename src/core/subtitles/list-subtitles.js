@@ -15,7 +15,7 @@ const VAULT_SUBTITLES_SQL = `SELECT * FROM files WHERE directory_id IN (SELECT i
 
 async function listLinkedFiles (library, videoFile) {
   const rows = await library.database.query(
-    'SELECT files.* FROM subtitle_links JOIN files ON files.id = subtitle_file_id WHERE video_file_id = ? ORDER BY sort_key',
+    'SELECT files.* FROM usable_subtitle_links JOIN files ON files.id = subtitle_file_id WHERE video_file_id = ? ORDER BY sort_key',
     [videoFile.id]
   )
   return rows.map(toFile)

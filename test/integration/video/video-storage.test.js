@@ -40,11 +40,23 @@ describe('subtitle links', () => {
     expect(await findVideoForSubtitle(library, { subtitleFile })).toEqual(videoFile)
   })
 
-  test.each(['videoFile', 'subtitleFile'])('moving %s to the vault drops the link', async fileName => {
+  async function linkAndMoveToVault (movedNames) {
     const { library, ...files } = await createFixture()
     await linkSubtitle(library, files)
-    await moveItems(library, { selection: selectFile(files[fileName]), targetDirectoryId: VAULT_DIRECTORY_ID })
-    expect(await countLinks(library)).toBe(0)
+    await moveItems(library, { selection: { fileIds: movedNames.map(name => files[name].id), directoryIds: [] }, targetDirectoryId: VAULT_DIRECTORY_ID })
+    const [videoFile, subtitleFile] = await Promise.all([files.videoFile, files.subtitleFile].map(({ id }) => getFile(library, { fileId: id })))
+    return { library, videoFile, subtitleFile }
+  }
+
+  test.each(['videoFile', 'subtitleFile'])('a link is not followed in either direction when only %s is in the vault', async movedName => {
+    const { library, videoFile, subtitleFile } = await linkAndMoveToVault([movedName])
+    expect(await listSubtitles(library, { videoFile })).toEqual([])
+    expect(await findVideoForSubtitle(library, { subtitleFile })).toBeNull()
+  })
+
+  test('a link survives moving both files to the vault', async () => {
+    const { library, videoFile, subtitleFile } = await linkAndMoveToVault(['videoFile', 'subtitleFile'])
+    expect(await listSubtitles(library, { videoFile })).toMatchObject([{ file: subtitleFile }])
   })
 
   test('deleting the subtitle file drops the link', async () => {

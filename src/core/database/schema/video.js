@@ -7,8 +7,12 @@ export const videoStatements = [
     PRIMARY KEY (video_file_id, subtitle_file_id)
   )`,
   'CREATE INDEX subtitle_links_by_subtitle ON subtitle_links (subtitle_file_id)',
-  `CREATE TRIGGER remove_subtitle_links_across_vault AFTER UPDATE OF is_vault ON files WHEN new.is_vault <> old.is_vault
-   BEGIN DELETE FROM subtitle_links WHERE video_file_id = new.id OR subtitle_file_id = new.id; END`,
+  // The two files can cross the vault boundary in different transactions, so a link is kept and hidden while they are apart.
+  `CREATE VIEW usable_subtitle_links AS
+   SELECT video_file_id, subtitle_file_id FROM subtitle_links
+   JOIN files AS video ON video.id = video_file_id
+   JOIN files AS subtitle ON subtitle.id = subtitle_file_id
+   WHERE video.is_vault = subtitle.is_vault`,
   // A NULL encoding is detected from the content.
   `CREATE TABLE subtitle_settings (
     subtitle_file_id TEXT PRIMARY KEY NOT NULL REFERENCES files (id) ON DELETE CASCADE,
