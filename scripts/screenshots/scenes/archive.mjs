@@ -17,6 +17,7 @@ const ENTRIES = [
 const openArchive = content => async page => {
   await seedFiles(page, [{ name: ARCHIVE_NAME, content }])
   await getRow(page, ARCHIVE_NAME).tap()
+  await page.getByText(/unpacked$|damaged/).waitFor()
 }
 
 const extractAfter = pageFunction => async page => {

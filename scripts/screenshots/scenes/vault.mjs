@@ -1,6 +1,6 @@
 // The vault: locked in each way, empty and filled, and its settings.
 
-import { openTab } from '#dev/automation/organize.js'
+import { getRow, openTab } from '#dev/automation/organize.js'
 import { enableVault, openVault, setUnlockResult } from '#dev/automation/vault.js'
 
 const SAMPLE_DIRECTORY = 'dev/sample-library/files'
@@ -22,6 +22,16 @@ export const scenes = [
       { name: 'Recovery codes.txt' },
       { path: `${SAMPLE_DIRECTORY}/Films/Northern Light S01E01.mkv`, name: 'Rough cut.mkv' }
     ])
+  },
+  {
+    name: 'off',
+    async arrange (page) {
+      await openVault(page, [{ name: 'Recovery codes.txt' }])
+      await getRow(page, 'Recovery codes.txt').waitFor()
+      await openTab(page, 'Settings')
+      await page.getByRole('switch', { name: 'Use vault' }).tap()
+      await openTab(page, 'Browse')
+    }
   },
   {
     name: 'no-passcode',

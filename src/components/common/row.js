@@ -11,7 +11,7 @@ import { Text } from './text.js'
 import { Touchable } from './touchable.js'
 
 export function Row ({
-  label, detail, value, icon, iconColor, leading, children, color, hasChevron, isSelected, numberOfLines, onPress, style, ...touchableProps
+  label, detail, value, icon, iconColor, leading, trailing, children, color, hasChevron, isSelected, numberOfLines, onPress, style, ...touchableProps
 }) {
   const styles = useStyles()
   const labelColor = isSelected ? 'accent' : color
@@ -20,7 +20,7 @@ export function Row ({
     <>
       {leading}
       {icon && <Icon icon={icon} color={iconColor ?? labelColor ?? 'textSecondary'} />}
-      <View style={[styles.content, children && !detail && styles.wrappingContent]}>
+      <View style={[styles.content, children && styles.wrappingContent]}>
         <View style={styles.labels}>
           <Text color={labelColor} numberOfLines={numberOfLines}>{label}</Text>
           {Boolean(detail) && <Text variant='meta'>{detail}</Text>}
@@ -28,6 +28,7 @@ export function Row ({
         {value != null && <Text variant='meta' style={styles.value}>{value}</Text>}
         {children}
       </View>
+      {trailing}
       {hasChevron && <Icon icon={ChevronRight} size={16} color='textTertiary' />}
     </>
   )
@@ -51,7 +52,7 @@ const useStyles = createStyles(({ colors }) => ({
   row: { minHeight: sizes.row, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   selected: { backgroundColor: colors.accentWash },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
-  // A control that does not fit beside the label moves below it. A detail line wraps instead.
+  // A control that does not fit beside the label moves below it.
   wrappingContent: { flexWrap: 'wrap' },
   labels: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
   value: { maxWidth: '50%', textAlign: 'right' }

@@ -2,7 +2,7 @@
 
 import { skipToken } from '@reduxjs/toolkit/query'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 
 import { Icon } from '#src/components/common/icon.js'
 import { Sheet } from '#src/components/common/sheet.js'
@@ -15,8 +15,11 @@ import { sizes, spacing } from '#src/styles/spacing.js'
 import { getDirectoryProperties, getFileProperties } from './item-properties.js'
 import { ItemThumbnail } from './item-thumbnail.js'
 
+const LABEL_WIDTH = 80
+
 export function InfoSheet ({ item, isOpen, onClose }) {
   const styles = useStyles()
+  const labelStyle = { minWidth: LABEL_WIDTH * useWindowDimensions().fontScale }
   const isFile = item.kind === 'file'
   const parentId = item.directoryId ?? item.parentId
   // Thumbnail generation stores dimensions and duration without invalidating the cache.
@@ -30,13 +33,13 @@ export function InfoSheet ({ item, isOpen, onClose }) {
     <Sheet isOpen={isOpen} onClose={onClose} title={item.name} subtitle='Info' leading={<ItemThumbnail item={item} />}>
       {properties.map(([label, value]) => (
         <View key={label} accessible style={styles.row}>
-          <Text variant='secondary' style={styles.label}>{label}</Text>
+          <Text variant='secondary' style={labelStyle}>{label}</Text>
           <Text variant='secondary' color='text' selectable style={styles.value}>{value}</Text>
         </View>
       ))}
       {Boolean(parentId) && (
         <Touchable label={`Show in folder, ${location}`} feedback='highlight' onPress={() => onClose(parentId)} style={styles.row}>
-          <Text variant='secondary' style={styles.label}>Where</Text>
+          <Text variant='secondary' style={labelStyle}>Where</Text>
           <Text variant='secondary' color='accent' style={styles.value}>{location}</Text>
           <Icon icon={ChevronRight} size={16} color='accent' />
         </Touchable>
@@ -56,6 +59,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopWidth: sizes.line,
     borderColor: colors.divider
   },
-  label: { minWidth: 84 },
   value: { flex: 1 }
 }))

@@ -45,9 +45,11 @@ export function VaultSettings () {
 
   return (
     <FramedSection title='Vault'>
-      <Row label='Use vault' detail={hasPasscode ? undefined : UNLOCK_MESSAGES.noPasscode}>
-        <Toggle label='Use vault' value={isVaultEnabled} isDisabled={!hasPasscode} onChange={setEnabled} />
-      </Row>
+      <Row
+        label='Use vault'
+        detail={hasPasscode ? undefined : UNLOCK_MESSAGES.noPasscode}
+        trailing={<Toggle label='Use vault' value={isVaultEnabled} isDisabled={!hasPasscode} onChange={setEnabled} />}
+      />
       {isVaultEnabled && (
         <Row label='Auto-lock'>
           <SegmentedControl label='Auto-lock' options={AUTO_LOCK_OPTIONS} value={autoLockSeconds} onChange={seconds => updateSettings({ autoLockSeconds: seconds })} />
