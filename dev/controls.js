@@ -1,6 +1,6 @@
 // What the preview's controls panel and the Chromium tests can do to the simulated phone.
 
-import { setFontScale } from './renderer/font-scale.js'
+import { setFontScale } from './stand-ins/browser/text/font-scale.js'
 import { createFakeShareTarget } from './stand-ins/share-target.js'
 
 export function createControls (platform) {

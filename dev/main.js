@@ -4,6 +4,7 @@
 import { createRoot } from 'react-dom/client'
 
 import { App } from '#src/app.js'
+import { TextPrimitivesContext } from '#src/components/common/text-primitives.js'
 import { createLibrary } from '#src/core/library/create-library.js'
 import { openLibrary } from '#src/core/library/open-library.js'
 import { createStore } from '#src/store/create-store.js'
@@ -13,6 +14,7 @@ import { createBrowserPlatform } from './create-browser-platform.js'
 import { renderFrame, shouldRenderFrame } from './frame/render-frame.js'
 import { createInspector } from './inspector.js'
 import { loadSampleLibrary } from './sample-library/load-sample-library.js'
+import { browserTextPrimitives } from './stand-ins/browser/text/text-primitives.js'
 
 async function installSampleLibrary (platform) {
   const library = createLibrary(platform)
@@ -29,7 +31,11 @@ async function startApp () {
 
   const { store, library } = createStore(platform)
   window.sheaf = { platform, controls, store, library, ...createInspector({ store, library }) }
-  createRoot(document.getElementById('root')).render(<App store={store} library={library} initialPath={parameters.get('route') ?? undefined} />)
+  createRoot(document.getElementById('root')).render(
+    <TextPrimitivesContext value={browserTextPrimitives}>
+      <App store={store} library={library} initialPath={parameters.get('route') ?? undefined} />
+    </TextPrimitivesContext>
+  )
 }
 
 if (shouldRenderFrame()) renderFrame()

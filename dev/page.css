@@ -24,7 +24,7 @@ body { background: #F8F6F1; -webkit-font-smoothing: antialiased; }
 /* Phones draw scroll indicators over the content. */
 * { scrollbar-width: none; }
 
-/* See renderer/ellipsis.js. */
+/* See stand-ins/browser/text/ellipsis.js. */
 [data-truncated-text] { -webkit-text-fill-color: transparent; }
 [data-truncated-text]::after { content: attr(data-truncated-text) / ''; position: absolute; inset: 0; -webkit-text-fill-color: currentcolor; }
 

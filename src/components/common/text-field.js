@@ -1,7 +1,7 @@
 // A single-line text input with its label, an optional icon and trailing control, and its error.
 
 import { useState } from 'react'
-import { TextInput, View } from 'react-native'
+import { View } from 'react-native'
 
 import { createStyles } from '#src/styles/create-styles.js'
 import { sizes, spacing } from '#src/styles/spacing.js'
@@ -9,10 +9,12 @@ import { useTheme } from '#src/styles/theme.js'
 import { fonts } from '#src/styles/typography.js'
 
 import { Icon } from './icon.js'
+import { useTextPrimitives } from './text-primitives.js'
 import { Text } from './text.js'
 
 export function TextField ({ label, isLabelHidden = false, icon, trailing, error, isSecure, onFocus, onBlur, style, ...inputProps }) {
   const styles = useStyles()
+  const { TextInput } = useTextPrimitives()
   const { colors, isDark } = useTheme()
   const [isFocused, setIsFocused] = useState(false)
 

@@ -5,10 +5,11 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up'
 import Search from 'lucide-react-native/icons/search'
 import X from 'lucide-react-native/icons/x'
 import { useEffect, useRef, useState } from 'react'
-import { TextInput, View } from 'react-native'
+import { View } from 'react-native'
 
 import { IconButton } from '#src/components/common/icon-button.js'
 import { Icon } from '#src/components/common/icon.js'
+import { useTextPrimitives } from '#src/components/common/text-primitives.js'
 import { Text } from '#src/components/common/text.js'
 import { BottomBar } from '#src/components/layout/bottom-bar.js'
 import { formatNumber } from '#src/core/formats/format-values.js'
@@ -32,6 +33,7 @@ function getMatchLabel (matches) {
 
 export function FindBar ({ initialQuery, matches, onFind, onStep, onClose }) {
   const styles = useStyles()
+  const { TextInput } = useTextPrimitives()
   const { colors, isDark } = useTheme()
   const [query, setQuery] = useState(initialQuery)
   const timerIdRef = useRef(null)

@@ -1,7 +1,7 @@
 // Text and TextInput with allowFontScaling, maxFontSizeMultiplier and ellipsizeMode, as on a phone.
 
 import { createContext, useContext, useImperativeHandle, useRef } from 'react'
-import { Text as BrowserText, TextInput as BrowserTextInput, StyleSheet } from 'react-native-web'
+import { Text as BrowserText, TextInput as BrowserTextInput, StyleSheet } from 'react-native'
 
 import { useEllipsis } from './ellipsis.js'
 import { useFontScale } from './font-scale.js'
@@ -22,7 +22,7 @@ function useScaledStyle ({ style, allowFontScaling, maxFontSizeMultiplier }) {
   return { style: [style, Object.fromEntries(scaledEntries)], maxScale }
 }
 
-export function Text ({ ref, ...props }) {
+function Text ({ ref, ...props }) {
   const elementRef = useRef(null)
   const { style, maxScale } = useScaledStyle(props)
   useImperativeHandle(ref, () => elementRef.current, [])
@@ -30,6 +30,8 @@ export function Text ({ ref, ...props }) {
   return <MaxScaleContext value={maxScale}><BrowserText {...props} ref={elementRef} style={style} /></MaxScaleContext>
 }
 
-export function TextInput (props) {
+function TextInput (props) {
   return <BrowserTextInput {...props} style={useScaledStyle(props).style} />
 }
+
+export const browserTextPrimitives = { Text, TextInput }
