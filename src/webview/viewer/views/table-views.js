@@ -6,6 +6,9 @@ import { BLOCK_SEPARATOR } from '../find/marks.js'
 import { scrollIntoCenter } from '../scroller.js'
 import { mountSheet } from '../table/mount-sheet.js'
 import { layOutSheet } from '../table/sheet-layout.js'
+import { getBinaryNotice } from './binary-notice.js'
+
+const BINARY_CHECK_ROW_COUNT = 20
 
 async function openTableView (context, { sheets, sheetIndex: initialSheetIndex, rowIndex = 0, status }) {
   const layouts = sheets.map(layOutSheet)
@@ -80,6 +83,7 @@ export async function openWorkbookView (context, { bytes, position }) {
 export async function openDelimitedView (context, { format, encoding: requestedEncoding, position }) {
   const options = { format, encoding: requestedEncoding, line: position?.line }
   const { rows, rowIndex, encoding, malformedRowIndex } = await context.runOperation('readDelimitedText', await context.reader.readAll(), options)
-  const notice = malformedRowIndex === undefined ? null : `Row ${formatNumber(malformedRowIndex + 1)} has an unmatched quote. Check it in the raw view.`
+  const quoteNotice = malformedRowIndex === undefined ? null : `Row ${formatNumber(malformedRowIndex + 1)} has an unmatched quote. Check it in the raw view.`
+  const notice = getBinaryNotice(rows.slice(0, BINARY_CHECK_ROW_COUNT).flat()) ?? quoteNotice
   return openTableView(context, { sheets: [{ rows }], sheetIndex: 0, rowIndex, status: { encoding, notice } })
 }

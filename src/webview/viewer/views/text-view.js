@@ -6,6 +6,7 @@ import { createElement } from '../create-element.js'
 import { BLOCK_SEPARATOR } from '../find/marks.js'
 import { scrollToTop } from '../scroller.js'
 import { createVirtualList } from '../virtual-list.js'
+import { getBinaryNotice } from './binary-notice.js'
 
 const HIGHLIGHT_TIMEOUT_MS = 5000
 const ESTIMATED_BYTES_PER_LINE = 20
@@ -31,7 +32,9 @@ export async function openTextView ({ scroller, reader, runOperation, addSegment
   const isSmall = reader.sizeBytes <= MAX_HIGHLIGHT_BYTES
   const highlighting = isSmall && ['code', 'markdown', 'ass'].includes(format) ? await highlightBlocks(runOperation, blocks, extension) : null
   const lineCount = isSmall ? await blocks.countLines() : null
-  const isWrapped = request.isWrapped ?? (!['code', 'csv', 'tsv'].includes(format) || (await blocks.readBlock(0)).isCut)
+  const firstBlock = await blocks.readBlock(0)
+  const notice = getBinaryNotice(firstBlock.lines)
+  const isWrapped = request.isWrapped ?? (!['code', 'csv', 'tsv'].includes(format) || firstBlock.isCut)
   let gutterDigitCount = String(lineCount ?? Math.ceil(reader.sizeBytes / ESTIMATED_BYTES_PER_LINE / 10)).length
 
   async function renderBlock (index) {
@@ -87,7 +90,7 @@ export async function openTextView ({ scroller, reader, runOperation, addSegment
   return {
     status: reader.sizeBytes === 0
       ? { isEmpty: true }
-      : { languageName: highlighting?.languageName, count: lineCount, countUnit: 'line', encoding: blocks.encoding, isWrapped },
+      : { languageName: highlighting?.languageName, count: lineCount, countUnit: 'line', encoding: blocks.encoding, isWrapped, notice },
     targetElement,
     segmentCount: blocks.count,
     getSegmentText: async index => (await blocks.readBlock(index)).lines.join(BLOCK_SEPARATOR),
