@@ -10,6 +10,7 @@ import { useItemActions } from '#src/components/file/use-item-actions.js'
 import { useGoBack } from '#src/hooks/use-go-back.js'
 import { useGetListingNameQuery } from '#src/store/audio/endpoints.js'
 import { sizes, spacing } from '#src/styles/spacing.js'
+import { MAX_BAR_FONT_SCALE } from '#src/styles/typography.js'
 
 export function AudioHeader ({ file, source }) {
   const goBack = useGoBack()
@@ -20,8 +21,8 @@ export function AudioHeader ({ file, source }) {
     <View style={styles.header}>
       <IconButton icon={ChevronDown} size={24} label={file.isVault ? 'Close player' : 'Minimize player'} onPress={goBack} />
       <View accessible accessibilityRole='header' style={styles.titles}>
-        <Text variant='label' color='textTertiary'>{hasListing ? 'Playing from' : 'Now playing'}</Text>
-        {hasListing && <Text variant='secondary' color='text' numberOfLines={1}>{listingName ?? '\u00A0'}</Text>}
+        <Text variant='label' color='textTertiary' maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>{hasListing ? 'Playing from' : 'Now playing'}</Text>
+        {hasListing && <Text variant='secondary' color='text' numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>{listingName ?? '\u00A0'}</Text>}
       </View>
       <IconButton icon={Ellipsis} label='More actions' onPress={() => showItemMenu(file)} />
     </View>

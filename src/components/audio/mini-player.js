@@ -22,6 +22,7 @@ import { hasNextTrack, selectAudio } from '#src/store/audio/slice.js'
 import { closeAudio, skipToNext, toggleAudio } from '#src/store/audio/thunks.js'
 import { createStyles } from '#src/styles/create-styles.js'
 import { spacing } from '#src/styles/spacing.js'
+import { MAX_BAR_FONT_SCALE } from '#src/styles/typography.js'
 
 import { CoverArt } from './cover-art.js'
 
@@ -31,6 +32,10 @@ export function MiniPlayer () {
   const audio = useSelector(selectAudio)
   if (!audio.file || audio.file.isVault) return null
   return <PlayerScope><MiniPlayerBar audio={audio} /></PlayerScope>
+}
+
+function BarText (props) {
+  return <Text numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} {...props} />
 }
 
 function ProgressLine () {
@@ -59,10 +64,10 @@ function MiniPlayerBar ({ audio }) {
         <Touchable label={`Open player, ${title}`} onPress={() => navigate(PLAYER_PATH)} style={styles.track}>
           <CoverArt path={coverArtPath} isLoading={!tags} size={COVER_SIZE} />
           <View style={styles.labels}>
-            <Text color='accent' numberOfLines={1} style={styles.title}>{title}</Text>
+            <BarText color='accent' style={styles.title}>{title}</BarText>
             <View style={styles.detail}>
-              {Boolean(tags?.artist) && <Text variant='meta' numberOfLines={1} style={styles.artist}>{tags.artist}</Text>}
-              <Text variant='meta' numberOfLines={1}>{tags?.artist && '\u00A0· '}{hasFailed ? 'Can’t be played' : <ElapsedTime />}</Text>
+              {Boolean(tags?.artist) && <BarText variant='meta' style={styles.artist}>{tags.artist}</BarText>}
+              <BarText variant='meta' style={styles.status}>{tags?.artist && '\u00A0· '}{hasFailed ? 'Can’t be played' : <ElapsedTime />}</BarText>
             </View>
           </View>
         </Touchable>
@@ -81,5 +86,6 @@ const useStyles = createStyles(({ colors }) => ({
   labels: { flex: 1 },
   title: { fontSize: 14 },
   detail: { flexDirection: 'row', overflow: 'hidden' },
-  artist: { flexShrink: 1 }
+  artist: { flexShrink: 1 },
+  status: { flexShrink: 0 }
 }))

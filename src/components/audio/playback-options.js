@@ -16,6 +16,7 @@ import { formatRate } from '#src/core/player/playback-rates.js'
 import { setAudioRate, setSleepTimer } from '#src/store/audio/slice.js'
 import { startSleepTimer } from '#src/store/audio/thunks.js'
 import { spacing } from '#src/styles/spacing.js'
+import { MAX_BAR_FONT_SCALE } from '#src/styles/typography.js'
 
 const SLEEP_MINUTE_COUNTS = [5, 15, 30, 45, 60]
 
@@ -29,7 +30,7 @@ function OptionButton ({ icon, text, isActive, ...touchableProps }) {
   return (
     <Touchable style={styles.button} {...touchableProps}>
       <Icon icon={icon} size={18} color={color} />
-      <Text variant='secondary' color={color} style={styles.text}>{text}</Text>
+      <Text variant='secondary' color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.text}>{text}</Text>
     </Touchable>
   )
 }

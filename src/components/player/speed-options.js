@@ -7,6 +7,7 @@ import { Touchable } from '#src/components/common/touchable.js'
 import { formatRate, PLAYBACK_RATES } from '#src/core/player/playback-rates.js'
 import { createStyles } from '#src/styles/create-styles.js'
 import { sizes, spacing } from '#src/styles/spacing.js'
+import { MAX_BAR_FONT_SCALE } from '#src/styles/typography.js'
 
 export function SpeedOptions ({ rate, onChange }) {
   const styles = useStyles()
@@ -24,7 +25,7 @@ export function SpeedOptions ({ rate, onChange }) {
             onPress={() => onChange(optionRate)}
             style={[styles.option, isSelected && styles.selectedOption]}
           >
-            <Text color={isSelected ? 'accent' : 'text'} isBold={isSelected}>{formatRate(optionRate)}</Text>
+            <Text color={isSelected ? 'accent' : 'text'} isBold={isSelected} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>{formatRate(optionRate)}</Text>
           </Touchable>
         )
       })}

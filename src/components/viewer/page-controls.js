@@ -10,6 +10,7 @@ import { Touchable } from '#src/components/common/touchable.js'
 import { useOverlays } from '#src/components/overlay/use-overlays.js'
 import { AppError } from '#src/core/errors.js'
 import { spacing } from '#src/styles/spacing.js'
+import { MAX_BAR_FONT_SCALE } from '#src/styles/typography.js'
 
 function parsePage (text, pageCount) {
   const page = Number(text)
@@ -36,8 +37,8 @@ export function PageControls ({ page, pageCount, onPageRequest }) {
   return (
     <View style={styles.controls}>
       <Touchable label={`${indicator}. Go to page`} disabled={!(pageCount > 1)} style={styles.indicator} onPress={promptForPage}>
-        <Text variant='secondary' color='text' numberOfLines={1}>{indicator}</Text>
-        {pageCount > 1 && <Text variant='secondary' color='accent' numberOfLines={1}>Go to…</Text>}
+        <Text variant='secondary' color='text' numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>{indicator}</Text>
+        {pageCount > 1 && <Text variant='secondary' color='accent' numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>Go to…</Text>}
       </Touchable>
       <IconButton icon={ChevronUp} label='Previous page' isDisabled={!pageCount || page <= 1} onPress={() => onPageRequest(page - 1)} />
       <IconButton icon={ChevronDown} label='Next page' isDisabled={!pageCount || page >= pageCount} onPress={() => onPageRequest(page + 1)} />

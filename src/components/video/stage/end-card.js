@@ -11,16 +11,17 @@ import { splitExtension } from '#src/core/library/names.js'
 import { createStyles } from '#src/styles/create-styles.js'
 import { applyOpacity } from '#src/styles/palette.js'
 import { spacing } from '#src/styles/spacing.js'
+import { MAX_BAR_FONT_SCALE } from '#src/styles/typography.js'
 
 export function EndCard ({ nextFile, onReplay, onNext }) {
   const styles = useStyles()
   return (
     <View style={styles.card}>
-      <Text variant='label' aria-live='polite'>{nextFile ? 'Up next' : 'Finished'}</Text>
-      {nextFile && <FileName name={splitExtension(nextFile.name).stem} isBold />}
+      <Text variant='label' aria-live='polite' maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>{nextFile ? 'Up next' : 'Finished'}</Text>
+      {nextFile && <FileName name={splitExtension(nextFile.name).stem} isBold maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} />}
       <View style={styles.actions}>
-        <Button variant='secondary' icon={RotateCcw} label='Watch again' onPress={onReplay} style={styles.action} />
-        {nextFile && <Button icon={SkipForward} label='Play next' onPress={onNext} style={styles.action} />}
+        <Button variant='secondary' icon={RotateCcw} label='Watch again' onPress={onReplay} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.action} />
+        {nextFile && <Button icon={SkipForward} label='Play next' onPress={onNext} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.action} />}
       </View>
     </View>
   )
