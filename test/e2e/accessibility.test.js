@@ -1,4 +1,7 @@
+import { createPdf } from '#dev/automation/create-pdf.js'
+import { openDocument } from '#dev/automation/documents.js'
 import { longPress } from '#dev/automation/touch.js'
+import { openSeededFile, submitPassword } from '#dev/automation/viewer.js'
 import { openApp } from '#test/support/chromium/open-app.js'
 
 const MIN_TARGET_SIZE = 44
@@ -7,6 +10,7 @@ const SETTLE_DELAY_MS = 1000
 
 const tapTab = name => page => page.getByRole('tab', { name }).tap()
 const tapButton = name => page => page.getByRole('button', { name }).first().tap()
+const tapRadio = name => page => page.getByRole('radio', { name, exact: true }).tap()
 const searchFor = query => page => page.getByRole('textbox').or(page.getByRole('searchbox')).fill(query)
 const openFile = name => [tapTab('Search'), searchFor(name), tapButton(new RegExp(`^${name}`))]
 
@@ -24,11 +28,38 @@ const TOURS = {
     tapButton('Back'),
     tapButton('Open vault')
   ],
-  'the video player': openFile('Northern Light S01E01.mkv'),
+  'the video player': [
+    ...openFile('Northern Light S01E01.mkv'),
+    tapButton('Pause'),
+    tapButton('Search transcript'),
+    tapButton('Close search'),
+    tapButton('Full screen'),
+    tapButton('Lock controls')
+  ],
+  'the track sheet': [
+    ...openFile('Northern Light S01E01.mkv'),
+    tapButton(/^Audio: (?!loading)/),
+    tapRadio('Speed'),
+    tapRadio('Subtitles'),
+    tapButton(/^Encoding/),
+    tapButton('Back to subtitles'),
+    tapButton('Load subtitle file…')
+  ],
+  'the audio queue and options': [
+    tapTab('Browse'),
+    tapButton(/^Audio/),
+    tapButton(/^01 First Light/),
+    tapButton(/^Speed/),
+    tapRadio('0.5×'),
+    tapButton(/^Sleep timer/)
+  ],
   'the audio player': [...openFile('03 Low Tide.flac'), page => page.evaluate(() => window.sheaf.platform.backButton.press())],
   'the image viewer': [tapTab('Browse'), tapButton(/^Images/), tapButton(/\.jpg/)],
-  'the PDF viewer': [tapTab('Browse'), tapButton(/^Documents/), tapButton(/\.pdf/)],
-  'the code viewer': [tapTab('Browse'), tapButton(/^Code & Text/), tapButton(/\.py/)],
+  'the PDF viewer': [tapTab('Browse'), tapButton(/^Documents/), tapButton(/^Q3 board report/), tapButton(/Go to page$/)],
+  'the code viewer': [tapTab('Browse'), tapButton(/^Code & Text/), tapButton(/\.py/), tapButton('Find in document'), page => page.getByLabel('Text to find').fill('def')],
+  'the spreadsheet viewer': [page => openDocument(page, { name: 'Costs.xlsx', path: 'dev/sample-library/files/Inbox/Budget 2027.xlsx' })],
+  'the password form': [page => openSeededFile(page, { name: 'Locked.pdf', content: createPdf({ pageCount: 1, password: 'a' }) }).then(() => submitPassword(page, 'b'))],
+  'the Unsupported card': [page => openSeededFile(page, { name: 'model.blend', content: new Uint8Array(8) })],
   'the archive sheet': [tapTab('Browse'), tapButton(/^Archives/), tapButton(/\.zip/)]
 }
 

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs'
+
 import { createPdf } from '#dev/automation/create-pdf.js'
 import { getButton } from '#dev/automation/organize.js'
 import { performTouch } from '#dev/automation/touch.js'
@@ -31,6 +33,10 @@ test.each([
   ['empty.jpg', ''],
   ['empty.pdf', ''],
   ['empty.nef', ''],
+  ['empty.mkv', ''],
+  ['empty.mp3', ''],
+  ['document.flac', createPdf({ pageCount: 1 })],
+  ['truncated.mp4', readFileSync('dev/sample-library/files/Inbox/Coast at dusk.mp4').subarray(0, 200)],
   ['text.png', 'This is not a picture.'],
   ['text.pdf', 'This is not a document.'],
   ['malformed.svg', '<svg xmlns="http://www.w3.org/2000/svg"><g>'],

@@ -79,6 +79,13 @@ test('resumes where playback stopped', async () => {
   expect(await getVideoTimeMs(page)).toBeGreaterThan(21_500)
 })
 
+test('the row shows the progress after leaving the player', async () => {
+  const page = await openEpisodeAt(22_000)
+  await tapButton(page, 'Back')
+  await getRow(page, EPISODE_1).getByTestId('playback-progress').waitFor()
+  expect(await getRow(page, EPISODE_1).getAttribute('aria-label')).toContain('1 min left')
+})
+
 test('carries the tracks to episode 2 by language', async () => {
   const page = await openEpisodeAt(12_500)
   await chooseTrack(page, /^Audio:/, 'Norsk')

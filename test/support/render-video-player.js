@@ -40,7 +40,7 @@ function createRecordingEngine () {
     reportPosition: positionMs => engine.emit('onProgress', { positionMs, durationMs: DURATION_MS })
   }
 
-  function MediaView (props) {
+  function VideoView (props) {
     useEffect(() => { engine.props = props })
     useEffect(() => { engine.textTrackIds.push(props.textTrackId) }, [props.textTrackId])
     useEffect(() => {
@@ -50,7 +50,7 @@ function createRecordingEngine () {
     return null
   }
 
-  return { engine, MediaView }
+  return { engine, MediaView: props => props.isVideo ? <VideoView {...props} /> : null }
 }
 
 // `files` is [{ name, content? }], of which the first is opened. `prepare({ library, store, files })` may return the

@@ -1,8 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
+import { createWav } from '#dev/automation/create-wav.js'
 import { getFile } from '#src/core/library/get-items.js'
 import { moveItems } from '#src/core/library/move-items.js'
 import { updateFileMetadata } from '#src/core/library/update-file-metadata.js'
+import { selectAudio } from '#src/store/audio/slice.js'
+import { playAudio } from '#src/store/audio/thunks.js'
 import { lockVault, unlockVault } from '#src/store/vault/thunks.js'
 import { createTestDirectory } from '#test/support/create-test-library.js'
 import { DURATION_MS, LOAD_EVENT, pressButton, renderVideoPlayer } from '#test/support/render-video-player.js'
@@ -40,6 +43,15 @@ test('pauses in the background', async () => {
   const { engine, platform } = await renderVideoPlayer({ files: FILM })
   await act(async () => platform.appState.setState('background'))
   expect(engine.props.isPaused).toBe(true)
+})
+
+test('pauses the audio player', async () => {
+  async function prepare ({ store, files }) {
+    await store.dispatch(playAudio({ file: files[1] }))
+    expect(selectAudio(store.getState()).isPaused).toBe(false)
+  }
+  const { store } = await renderVideoPlayer({ files: [...FILM, { name: 'Song.wav', content: createWav({ durationMs: 1000 }) }], prepare })
+  expect(selectAudio(store.getState()).isPaused).toBe(true)
 })
 
 test('keeps the screen awake only while playing', async () => {
