@@ -14,6 +14,7 @@ const createAssFile = text => ({ name: 'Film.ass', content: createAssScript(text
 
 const getCue = () => screen.getByTestId('subtitle-cue', { includeHiddenElements: true })
 const findCue = () => waitFor(getCue)
+const runTimersFor = durationMs => act(() => new Promise(resolve => setTimeout(resolve, durationMs)))
 const readEngineScript = ({ engine, library }) => Buffer.from(library.fileSystem.getBytes(engine.props.subtitlePath)).toString()
 
 // Runs `action` and returns, for each element that it rendered, the nearest of `componentTypes` above it (null for none).
@@ -33,7 +34,7 @@ describe('a progress event', () => {
     const { engine } = await renderVideoPlayer({ files: [VIDEO, SRT] })
     await engine.reportPosition(1100)
     await findCue()
-    await act(() => new Promise(resolve => setTimeout(resolve, 500)))
+    await runTimersFor(500)
     return engine
   }
 
@@ -105,7 +106,12 @@ describe('an ASS file', () => {
     await waitFor(() => expect(session.engine.props.subtitlePath).toBeDefined())
     return session
   }
-  const reportScriptTrack = engine => engine.emit('onLoad', { ...LOAD_EVENT, textTracks: [...LOAD_EVENT.textTracks, { id: 4, name: 'Track 2' }] })
+
+  // The first act is synchronous, so that the timer which acknowledges the track cannot fire between the two.
+  async function reportScriptTrack (engine) {
+    act(() => engine.props.onLoad({ ...LOAD_EVENT, textTracks: [...LOAD_EVENT.textTracks, { id: 4, name: 'Track 2' }] }))
+    await runTimersFor(100)
+  }
 
   test('is drawn by the engine and not by the app', async () => {
     const { engine } = await renderWithScript()
