@@ -32,7 +32,7 @@ export function DuplicatesPage () {
     if (groups.length > 0) return <DuplicateList groups={groups} selectedIds={selectedIds} onChange={setSelectedIds} />
     if (scan.isScanning || isFetching) return <SkeletonRows />
     if (scan.error) return <ErrorState error={scan.error} onRetry={() => scan.retry()} />
-    return <EmptyState drawing='copies' title='No duplicates' message='Every file is stored once' action={{ label: 'Back to Storage', onPress: goBack }} />
+    return <EmptyState drawing='copies' title='No duplicates' message='Every file is stored once.' action={{ label: 'Back to Storage', onPress: goBack }} />
   }
 
   return (

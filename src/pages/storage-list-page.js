@@ -48,7 +48,7 @@ function FilesBySize ({ title, source }) {
       <FileListing
         listing={{ source, sortKey: 'size', sortDirection: 'desc' }}
         header={<BackHeader title={title} subtitle={subtitle} hasDivider />}
-        emptyState={<EmptyState title='No files left' message='Nothing here takes up space any more' action={{ label: 'Back to Storage', onPress: goBack }} />}
+        emptyState={<EmptyState title='No files left' message='Nothing here takes up space any more.' action={{ label: 'Back to Storage', onPress: goBack }} />}
       />
     </Page>
   )

@@ -33,7 +33,7 @@ function StorageOverview ({ overview }) {
   if (!overview) return <StorageSkeleton />
   if (overview.sizeBytes + overview.vaultBytes === 0) {
     const action = { label: 'Go to Inbox', onPress: () => navigate(INBOX_PATH) }
-    return <EmptyState drawing='chart' title='No space used' message='Import some files to see where the space goes' action={action} />
+    return <EmptyState drawing='chart' title='No space used' message='Import some files to see where the space goes.' action={action} />
   }
 
   return (

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 
 import { createStyles } from '#src/styles/create-styles.js'
 import { sizes, spacing } from '#src/styles/spacing.js'
+import { MAX_BAR_FONT_SCALE } from '#src/styles/typography.js'
 
 import { Icon } from './icon.js'
 import { Text } from './text.js'
@@ -15,7 +16,7 @@ export function Chip ({ label, icon, isSelected = false, style, ...touchableProp
   return (
     <Touchable label={label} aria-selected={isSelected} style={[styles.target, style]} {...touchableProps}>
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
-        <Text variant='secondary' color={color} numberOfLines={1} style={styles.label}>{label}</Text>
+        <Text variant='secondary' maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} color={color} numberOfLines={1} style={styles.label}>{label}</Text>
         {icon && <Icon icon={icon} size={14} color={color} />}
       </View>
     </Touchable>

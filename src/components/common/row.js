@@ -55,5 +55,5 @@ const useStyles = createStyles(({ colors }) => ({
   // A control that does not fit beside the label moves below it.
   wrappingContent: { flexWrap: 'wrap' },
   labels: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
-  value: { maxWidth: '50%', textAlign: 'right' }
+  value: { flexShrink: 0, maxWidth: '50%', textAlign: 'right' }
 }))

@@ -10,6 +10,7 @@ import { TextField } from '#src/components/common/text-field.js'
 import { MAX_QUERY_LENGTH } from '#src/core/search/parse-query.js'
 import { useSearchRoute } from '#src/hooks/use-search-route.js'
 import { sizes, spacing } from '#src/styles/spacing.js'
+import { MAX_BAR_FONT_SCALE } from '#src/styles/typography.js'
 
 import { FilterChips } from './filter-chips.js'
 
@@ -31,6 +32,7 @@ export function SearchHeader () {
         isLabelHidden
         icon={Search}
         placeholder='Names and contents'
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         enterKeyHint='search'
         maxLength={MAX_QUERY_LENGTH}
         value={query}
