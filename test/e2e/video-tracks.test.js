@@ -110,3 +110,13 @@ test('a file from the system picker is shown, and again when the video is reopen
   await waitForCue(page, 'Hej')
   expect(await getButton(page, 'Subtitles: Svenska').count()).toBe(1)
 })
+
+test('the subtitle picker stays usable after a rotation', async () => {
+  const page = await openEpisodeAt(12_000)
+  await tapButton(page, /^Subtitles:/)
+  await chooseOption(page, 'Load subtitle file…')
+  await getButton(page, 'Choose from Files').waitFor()
+  await page.setViewportSize({ width: 844, height: 390 })
+  await chooseOption(page, 'Northern Light S01E02.en.srt')
+  await waitForCue(page, 'We sail at a quarter past five.')
+})

@@ -54,8 +54,11 @@ export function VideoPlayer ({ file, listing, setup, preferences, onPreferencesC
     setIsLocked(isEnabled)
   }
 
+  // The track sheet closes meanwhile, because a rotation would mount it again above the picker.
   async function loadSubtitle () {
+    setSheetTab(null)
     const subtitleFile = await present(({ isOpen, close }) => <SubtitlePickerSheet videoFile={file} isOpen={isOpen} onClose={close} />)
+    setSheetTab(sheetTab)
     if (subtitleFile) tracks.chooseTrack('subtitle', { key: getSubtitleFileKey(subtitleFile.id), ...parseStandaloneName(subtitleFile.name) })
   }
 
