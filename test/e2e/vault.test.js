@@ -1,3 +1,4 @@
+import { getDocumentFrame } from '#dev/automation/documents.js'
 import { seedFiles } from '#dev/automation/files.js'
 import { browseTo, chooseItemAction, getButton, getDialog, getRow, openTab } from '#dev/automation/organize.js'
 import { enableVault, openVault, setAppState, setUnlockResult } from '#dev/automation/vault.js'
@@ -21,10 +22,10 @@ const readStoreJson = () => page.evaluate(() => JSON.stringify(window.sheaf.stor
 test('locking closes a vault viewer and drops its data from the page and the store', async () => {
   await openVault(page, [SECRET_FILE])
   await getRow(page, SECRET_FILE.name).tap()
-  await page.frameLocator('iframe:visible').getByText('Quokka ledger').waitFor()
+  await getDocumentFrame(page).getByText('Quokka ledger').waitFor()
   await lockInBackground()
 
-  expect(await page.locator('iframe:visible').count()).toBe(0)
+  expect(await getDocumentFrame(page).owner().count()).toBe(0)
   expect(await page.content() + await readStoreJson()).not.toMatch(/zanzibar|quokka/i)
 })
 

@@ -34,14 +34,11 @@ export function ArchiveSheet ({ file, isOpen, onClose }) {
     if (directory) await extraction.extractTo(directory.id)
   }
 
-  const footer = archive?.entries.length > 0 && (
-    <ExtractionControls
-      extraction={extraction}
-      isDisabled={archive.entries.every(entry => entry.skipReason)}
-      onExtractHere={() => extraction.extractTo(file.directoryId)}
-      onExtractTo={extractToPickedDirectory}
-    />
-  )
+  function renderFooter () {
+    if (!archive || archive.entries.length === 0) return null
+    if (archive.entries.every(entry => entry.skipReason)) return <Button label='Open in…' variant='secondary' onPress={() => openInOtherApp(file)} />
+    return <ExtractionControls extraction={extraction} onExtractHere={() => extraction.extractTo(file.directoryId)} onExtractTo={extractToPickedDirectory} />
+  }
 
   return (
     <Sheet
@@ -50,7 +47,7 @@ export function ArchiveSheet ({ file, isOpen, onClose }) {
       title={file.name}
       subtitle={archive ? `${formatCount(archive.fileCount, 'file')} · ${formatSize(archive.sizeBytes)} unpacked` : formatSize(file.sizeBytes)}
       leading={<TypeTile file={file} size={sizes.thumbnail} />}
-      footer={footer}
+      footer={renderFooter()}
       isScrollable={false}
       scalableHeight={SHEET_HEIGHT}
     >
@@ -80,14 +77,14 @@ function ArchiveEntries ({ archive, error, onOpenInOtherApp }) {
   )
 }
 
-function ExtractionControls ({ extraction: { job, errorMessage, cancel }, isDisabled, onExtractHere, onExtractTo }) {
+function ExtractionControls ({ extraction: { job, errorMessage, cancel }, onExtractHere, onExtractTo }) {
   if (job) return <JobProgress label={job.label} progress={job.progress} onCancel={cancel} />
   return (
     <>
       {errorMessage && <Banner tone='error' message={errorMessage} />}
       <View style={styles.buttons}>
-        <Button label='Extract to…' variant='secondary' isDisabled={isDisabled} onPress={onExtractTo} style={styles.button} />
-        <Button label='Extract here' isDisabled={isDisabled} onPress={onExtractHere} style={styles.button} />
+        <Button label='Extract to…' variant='secondary' onPress={onExtractTo} style={styles.button} />
+        <Button label='Extract here' onPress={onExtractHere} style={styles.button} />
       </View>
     </>
   )

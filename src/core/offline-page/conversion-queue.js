@@ -5,8 +5,6 @@ import { DEFAULT_TIMEOUT_MS } from './limits.js'
 import { createPageSession } from './page-session.js'
 import { withTimeout } from './with-timeout.js'
 
-const BACKGROUND_OPERATION_NAMES = ['buildIndexChunks']
-
 // Consecutive jobs, such as an indexing batch, share one page load.
 export const IDLE_TIMEOUT_MS = 2000
 
@@ -51,16 +49,11 @@ export function createConversionQueue ({ fileSystem }) {
     }
   }
 
-  function takeNextJob () {
-    const interactiveIndex = jobs.findIndex(job => !BACKGROUND_OPERATION_NAMES.includes(job.operationName))
-    return jobs.splice(Math.max(interactiveIndex, 0), 1)[0]
-  }
-
   async function runJobs () {
     isRunning = true
     clearTimeout(idleTimerId)
     while (jobs.length > 0) {
-      const job = takeNextJob()
+      const job = jobs.shift()
       await runJob(job).then(job.resolve, job.reject)
     }
     isRunning = false

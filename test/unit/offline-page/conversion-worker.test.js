@@ -32,7 +32,7 @@ describe('conversion queue', () => {
     await expect(pages[0].call('readBase64', { handle, position: 0, length: 1 })).rejects.toMatchObject({ code: 'READ_DENIED' })
   })
 
-  test('runs one job at a time, with interactive jobs ahead of indexing', async () => {
+  test('runs one job at a time', async () => {
     const events = []
     const { queue } = createQueue(async ({ options: { name } }) => {
       events.push(`start ${name}`)
@@ -41,9 +41,8 @@ describe('conversion queue', () => {
     })
     queue.run('buildIndexChunks', { name: 'a' })
     queue.run('buildIndexChunks', { name: 'b' })
-    queue.run('decodeText', { name: 'subtitle' })
-    await advanceTime(300)
-    expect(events).toEqual(['start a', 'end a', 'start subtitle', 'end subtitle', 'start b', 'end b'])
+    await advanceTime(200)
+    expect(events).toEqual(['start a', 'end a', 'start b', 'end b'])
   })
 
   test('fails a job with TIMEOUT when the page hangs, and runs the next in a new page', async () => {
@@ -69,9 +68,9 @@ describe('Host', () => {
     const WebView = ({ ref, ...props }) => <View testID='web-view' {...props} />
     const { Host, run } = createConversionWorker({ fileSystem: createTextFileSystem(), WebView })
     render(<Host />)
-    return async () => {
+    return async (operationName = 'decodeText') => {
       let result
-      await act(async () => { result = captureError(run('decodeText')) })
+      await act(async () => { result = captureError(run(operationName)) })
       return { result }
     }
   }
@@ -83,6 +82,15 @@ describe('Host', () => {
     await act(async () => queryWebView().props.onMessage(JSON.stringify({ callId: 1, result: 'done' })))
     await act(() => advanceTime(IDLE_TIMEOUT_MS))
     expect(queryWebView()).toBeNull()
+  })
+
+  test('completes an interactive job while an indexing job is still running', async () => {
+    const startJob = renderHost()
+    await startJob('buildIndexChunks')
+    const { result } = await startJob('decodeText')
+    const [interactiveView] = screen.getAllByTestId('web-view', { includeHiddenElements: true })
+    await act(async () => interactiveView.props.onMessage(JSON.stringify({ callId: 1, result: 'done' })))
+    expect(await result).toBe('done')
   })
 
   test('fails the running job when the renderer process dies', async () => {
