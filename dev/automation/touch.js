@@ -3,6 +3,8 @@
 const MOVE_STEP_COUNT = 12
 const MOVE_INTERVAL_MS = 16
 const LONG_PRESS_MS = 900
+// Chromium takes a tap that closely follows a swipe as stopping its fling, and sends no click.
+const FLING_DURATION_MS = 700
 
 async function getCenter (locator) {
   await locator.scrollIntoViewIfNeeded()
@@ -23,6 +25,7 @@ export async function performTouch (page, { from, dx = 0, dy = 0, holdMs = 0 }) 
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
   await session.detach()
+  if (stepCount > 0) await page.waitForTimeout(FLING_DURATION_MS)
 }
 
 export async function swipe (locator, { dx, dy }) {

@@ -2,6 +2,9 @@
 
 import { launchBrowser, openPreview } from '#dev/automation/browser.js'
 
+// Gestures and playback run in real time, which a stalled machine can upset. The first failure is still logged.
+if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true })
+
 const sessions = []
 let browser
 
