@@ -9,6 +9,7 @@ import { moveItems } from '#src/core/library/move-items.js'
 import { VAULT_DIRECTORY_ID } from '#src/core/library/system-directories.js'
 import { getViewerPath } from '#src/hooks/route-paths.js'
 import { selectPlayingFileId } from '#src/store/audio/slice.js'
+import { updateSettings } from '#src/store/settings.js'
 import { lockVault } from '#src/store/vault/thunks.js'
 import { importTestFile } from '#test/support/create-test-library.js'
 import { createTestStore } from '#test/support/create-test-store.js'
@@ -19,6 +20,7 @@ const EMPTY_ZIP = Uint8Array.of(0x50, 0x4b, 5, 6, ...new Uint8Array(18))
 async function openRoute (fileOptions, { position, PdfView = props => <View testID='pdf' {...props} />, unlockResult = 'success' } = {}) {
   const thumbnailer = { createThumbnail: () => Promise.reject(new Error('no decoder')) }
   const { store, library, platform } = await createTestStore({ PdfView, thumbnailer, ImageView: () => null, MediaView: () => null })
+  store.dispatch(updateSettings({ isVaultEnabled: true }))
   platform.authenticator.result = unlockResult
   const file = fileOptions ? await importTestFile(library, fileOptions) : { id: 'missing' }
   render(<App store={store} library={library} initialPath={getViewerPath(file.id, { position })} />)
