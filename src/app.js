@@ -1,6 +1,5 @@
-// The root component. It takes a platform object, or the store and library that createStore built from one.
+// The root component. It takes the store and library that createStore built from a platform object.
 
-import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
@@ -13,10 +12,8 @@ import { ThemeProvider } from '#src/components/shell/theme-provider.js'
 import { VaultActivityBoundary } from '#src/components/vault/vault-activity-boundary.js'
 import { AppProvider } from '#src/hooks/app-context.js'
 import { routes } from '#src/routes.js'
-import { createStore } from '#src/store/create-store.js'
 
-export function App ({ platform, initialPath, ...existingInstances }) {
-  const [{ store, library }] = useState(() => existingInstances.store ? existingInstances : createStore(platform))
+export function App ({ store, library, initialPath }) {
   const ConversionWorkerHost = library.platform.conversionWorker.Host
 
   return (
