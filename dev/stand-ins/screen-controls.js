@@ -1,4 +1,4 @@
-// Stand-in for the device's idle timer, brightness, volume and orientation lock. `getState` is for tests.
+// Stand-in for the device's idle timer, brightness, volume, orientation lock and navigation bar. `getState` is for tests.
 
 const SYSTEM_BRIGHTNESS = 0.5
 const ORIENTATIONS = ['landscape', 'portrait', null]
@@ -8,7 +8,7 @@ function assertLevel (name, level) {
 }
 
 export function createFakeScreenControls () {
-  const state = { isKeepingAwake: false, brightness: null, volume: 0.5, orientation: null }
+  const state = { isKeepingAwake: false, brightness: null, volume: 0.5, orientation: null, isImmersive: false }
 
   return {
     getState: () => ({ ...state }),
@@ -32,6 +32,12 @@ export function createFakeScreenControls () {
     async setOrientation (orientation) {
       if (!ORIENTATIONS.includes(orientation)) throw new RangeError(`screenControls: unknown orientation ${orientation}`)
       state.orientation = orientation
+    },
+
+    // The native argument is a primitive boolean, so Android throws on any other value.
+    async setImmersive (isImmersive) {
+      if (typeof isImmersive !== 'boolean') throw new TypeError(`screenControls: isImmersive ${isImmersive} is not a boolean`)
+      state.isImmersive = isImmersive
     }
   }
 }

@@ -1,4 +1,4 @@
-// The device settings that the video player changes: idle timer, brightness, volume and orientation.
+// The device settings that the video player changes: idle timer, brightness, volume, orientation and system bars.
 
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake'
 import { NativeModules } from 'react-native'
@@ -37,5 +37,10 @@ export const screenControls = {
   async setOrientation (orientation) {
     if (orientation === null) OrientationDirector.unlock()
     else OrientationDirector.lockTo(Orientation[orientation])
+  },
+
+  /** Hides Android's navigation bar, or the home indicator on iOS. A swipe from the edge shows it for a moment. */
+  async setImmersive (isImmersive) {
+    SheafScreen.setImmersive(isImmersive)
   }
 }

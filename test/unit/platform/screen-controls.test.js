@@ -7,7 +7,7 @@ const createEmitterMethods = () => ({ addListener: jest.fn(), removeListeners: j
 Object.assign(NativeModules, {
   OrientationDirector: { lockTo: jest.fn(), unlock: jest.fn() },
   ReactNativeKCKeepAwake: { activate: jest.fn(), deactivate: jest.fn() },
-  SheafScreen: { getBrightness: async () => 0.4, setBrightness: jest.fn(), restoreBrightness: jest.fn() },
+  SheafScreen: { getBrightness: async () => 0.4, setBrightness: jest.fn(), restoreBrightness: jest.fn(), setImmersive: jest.fn() },
   VolumeManager: { getVolume: jest.fn(), setVolume: jest.fn(), ...createEmitterMethods() },
   VolumeManagerSilentListener: createEmitterMethods()
 })
@@ -61,4 +61,10 @@ test('setOrientation(null) follows the device again', async () => {
   await screenControls.setOrientation(null)
 
   expect(NativeModules.OrientationDirector.unlock).toHaveBeenCalledTimes(1)
+})
+
+test.each([true, false])('setImmersive(%s) reaches the native module', async isImmersive => {
+  await screenControls.setImmersive(isImmersive)
+
+  expect(NativeModules.SheafScreen.setImmersive).toHaveBeenCalledWith(isImmersive)
 })
