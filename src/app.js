@@ -9,7 +9,7 @@ import { ErrorBoundary } from '#src/components/shell/error-boundary.js'
 import { LibraryGate } from '#src/components/shell/library-gate.js'
 import { Shell } from '#src/components/shell/shell.js'
 import { ThemeProvider } from '#src/components/shell/theme-provider.js'
-import { VaultActivityBoundary } from '#src/components/vault/vault-activity-boundary.js'
+import { VaultBoundary } from '#src/components/vault/vault-boundary.js'
 import { AppProvider } from '#src/hooks/app-context.js'
 import { routes } from '#src/routes.js'
 
@@ -24,11 +24,11 @@ export function App ({ store, library, initialPath }) {
           <ThemeProvider>
             <ErrorBoundary>
               <LibraryGate>
-                <VaultActivityBoundary>
+                <VaultBoundary>
                   <NavigationProvider initialPath={initialPath}>
                     <Shell routes={routes} />
                   </NavigationProvider>
-                </VaultActivityBoundary>
+                </VaultBoundary>
               </LibraryGate>
             </ErrorBoundary>
           </ThemeProvider>

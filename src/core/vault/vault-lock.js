@@ -1,14 +1,21 @@
 // Unlocks the vault, and locks it again after inactivity or in the background.
 
 export const IDLE_TIMEOUT_MS = 60_000
+// Android reports the result of its passcode screen before the app is in the foreground again.
+const PROMPT_RETURN_TIMEOUT_MS = 5000
 
+/**
+ * Emits vaultUnlocked and vaultLocked. With an auto-lock delay, backgrounding emits vaultLockScheduled,
+ * and either vaultLocked or vaultLockCancelled follows.
+ */
 export function createVaultLock (library, { getAutoLockSeconds }) {
   const { appState, authenticator, deviceInfo, monotonicClock, privacyCover } = library.platform
   let lockTimer = null
   let activityCount = 0
   let pendingUnlock = null
-  // A promise of the monotonic time at which the app went to the background, or null in the foreground.
-  let backgroundedAt = null
+  // A promise of the monotonic time at which the auto-lock delay ends, or null when no lock is scheduled.
+  let lockDeadline = null
+  let appStateChangeCount = 0
   let hasSessionToEnd = false
 
   // Waits for the foreground. In the background the last vault screen may not be redrawn yet,
@@ -22,7 +29,7 @@ export function createVaultLock (library, { getAutoLockSeconds }) {
 
   function lock () {
     clearTimeout(lockTimer)
-    backgroundedAt = null
+    lockDeadline = null
     if (!library.isVaultUnlocked) return
     library.isVaultUnlocked = false
     library.events.emit('vaultLocked')
@@ -30,29 +37,33 @@ export function createVaultLock (library, { getAutoLockSeconds }) {
   }
 
   function restartIdleTimer () {
-    if (!library.isVaultUnlocked || backgroundedAt) return
+    if (!library.isVaultUnlocked || lockDeadline) return
     clearTimeout(lockTimer)
     if (activityCount === 0) lockTimer = setTimeout(lock, IDLE_TIMEOUT_MS)
   }
 
-  function handleBackground () {
-    if (!library.isVaultUnlocked || backgroundedAt) return
-    const delayMs = getAutoLockSeconds() * 1000
+  function handleBackground (minDelayMs = 0) {
+    if (!library.isVaultUnlocked || lockDeadline) return
+    const delayMs = Math.max(minDelayMs, getAutoLockSeconds() * 1000)
     if (delayMs === 0) return lock()
-    backgroundedAt = monotonicClock.getTimeMs()
+    lockDeadline = monotonicClock.getTimeMs().then(timeMs => timeMs + delayMs)
     clearTimeout(lockTimer)
     lockTimer = setTimeout(lock, delayMs)
+    library.events.emit('vaultLockScheduled')
   }
 
   // Timers do not run while the app is suspended, and the wall clock can be set back.
   async function handleForeground () {
     if (!library.isVaultUnlocked) return endSession()
-    if (!backgroundedAt) return
-    const [startMs, endMs] = await Promise.all([backgroundedAt, monotonicClock.getTimeMs()])
-    if (endMs - startMs >= getAutoLockSeconds() * 1000) return lock()
-    if (appState.getState() === 'background') return
-    backgroundedAt = null
+    if (!lockDeadline) return
+    const initialChangeCount = appStateChangeCount
+    const [deadlineMs, timeMs] = await Promise.all([lockDeadline, monotonicClock.getTimeMs()])
+    // The app left the foreground during the read, so timeMs may be arbitrarily old. The next return decides.
+    if (appStateChangeCount !== initialChangeCount) return
+    if (timeMs >= deadlineMs) return lock()
+    lockDeadline = null
     restartIdleTimer()
+    library.events.emit('vaultLockCancelled')
   }
 
   async function authenticate () {
@@ -64,14 +75,14 @@ export function createVaultLock (library, { getAutoLockSeconds }) {
       hasSessionToEnd = true
       restartIdleTimer()
       library.events.emit('vaultUnlocked')
-    } else if (appState.getState() === 'background') {
-      handleBackground()
     }
+    if (appState.getState() === 'background') handleBackground(result === 'success' ? PROMPT_RETURN_TIMEOUT_MS : 0)
     return result
   }
 
   // On Android the passcode screen itself sends the app to the background.
   appState.subscribe(state => {
+    appStateChangeCount++
     if (state === 'background' && !pendingUnlock) handleBackground()
     if (state === 'active') handleForeground()
   })

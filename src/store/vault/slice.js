@@ -4,14 +4,17 @@ import { createSlice } from '@reduxjs/toolkit'
 
 export const vaultSlice = createSlice({
   name: 'vault',
-  initialState: { isUnlocked: false, lockedAt: null },
+  initialState: { isUnlocked: false, isLockScheduled: false, lockedAt: null },
   reducers: {
-    vaultUnlocked: () => ({ isUnlocked: true, lockedAt: null }),
-    vaultLocked: (state, { payload: lockedAt }) => ({ isUnlocked: false, lockedAt })
+    vaultUnlocked: state => ({ ...state, isUnlocked: true, lockedAt: null }),
+    vaultLockScheduled: state => ({ ...state, isLockScheduled: true }),
+    vaultLockCancelled: state => ({ ...state, isLockScheduled: false }),
+    vaultLocked: (state, { payload: lockedAt }) => ({ isUnlocked: false, isLockScheduled: false, lockedAt })
   }
 })
 
-export const { vaultUnlocked, vaultLocked } = vaultSlice.actions
+export const { vaultUnlocked, vaultLockScheduled, vaultLockCancelled, vaultLocked } = vaultSlice.actions
 
 export const selectIsVaultUnlocked = state => state.vault.isUnlocked
+export const selectIsVaultLockScheduled = state => state.vault.isLockScheduled
 export const selectVaultLockedAt = state => state.vault.lockedAt
