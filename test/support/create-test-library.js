@@ -51,3 +51,12 @@ export async function listNames (library, directoryId, order) {
 export function readText (library, file) {
   return Buffer.from(library.fileSystem.getBytes(library.paths.getFilePath(file))).toString()
 }
+
+/** Returns { name: content }, where the content of a directory is such an object too. */
+export async function readTree (library, directoryId) {
+  const tree = {}
+  for (const item of await listDirectoryItems(library, directoryId)) {
+    tree[item.name] = item.kind === 'file' ? readText(library, item) : await readTree(library, item.id)
+  }
+  return tree
+}
