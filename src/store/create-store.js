@@ -11,27 +11,10 @@ import { jobsSlice } from './jobs.js'
 import { launchApi } from './library/launch-api.js'
 import { readSettings, selectSettings, settingsSlice } from './settings.js'
 import { toastsSlice } from './toasts.js'
-import { dropVaultData } from './vault/drop-vault-data.js'
-import { vaultLocked, vaultSlice, vaultUnlocked } from './vault/slice.js'
+import { forwardVaultEvents } from './vault/forward-vault-events.js'
+import { vaultSlice } from './vault/slice.js'
 
 const reducer = combineSlices(api, launchApi, audioSlice, jobsSlice, settingsSlice, toastsSlice, vaultSlice)
-
-function forwardLibraryEvents (library, { dispatch }) {
-  const invalidateItems = () => dispatch(api.util.invalidateTags(['Items']))
-
-  library.events.on('itemsChanged', invalidateItems)
-  library.events.on('vaultUnlocked', () => {
-    dispatch(vaultUnlocked())
-    invalidateItems()
-  })
-  library.events.on('vaultLocked', () => {
-    dispatch(vaultLocked(Date.now()))
-    dispatch(dropVaultData())
-  })
-  library.events.on('filesMovedToVault', ({ fileIds }) => {
-    if (!library.isVaultUnlocked) dispatch(dropVaultData(fileIds))
-  })
-}
 
 export function createStore (platform) {
   const library = createLibrary(platform)
@@ -47,6 +30,7 @@ export function createStore (platform) {
       serializableCheck: false
     }).concat(api.middleware, launchApi.middleware)
   })
-  forwardLibraryEvents(library, store)
+  library.events.on('itemsChanged', () => store.dispatch(api.util.invalidateTags(['Items'])))
+  forwardVaultEvents(library, store)
   return { store, library }
 }

@@ -6,7 +6,7 @@ import { createEmitter } from '#src/core/utilities/create-emitter.js'
 import { createMutex } from '#src/core/utilities/create-mutex.js'
 
 /**
- * Events: itemsChanged, filesDeleted ({ fileIds }), filesMovedToVault ({ fileIds }), vaultUnlocked and vaultLocked.
+ * Events: itemsChanged, filesDeleted ({ fileIds }), filesMovedToVault ({ fileIds }), and those of vault/vault-lock.js.
  * runExclusive is the library lock, held by each operation that reads the tree and then changes it.
  */
 export function createLibrary (platform) {
