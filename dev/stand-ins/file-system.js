@@ -1,7 +1,7 @@
 // An in-memory file system with the phone adapter's interface, and the stricter behaviour of the two systems.
 
 import { sha256 } from '@noble/hashes/sha2.js'
-import { bytesToHex } from '@noble/hashes/utils.js'
+import { bytesToHex, concatBytes } from '@noble/hashes/utils.js'
 import { fromByteArray, toByteArray } from 'base64-js'
 
 import { AppError } from '#src/core/errors.js'
@@ -86,6 +86,7 @@ export function createMemoryFileSystem () {
     readBase64: async (path, range) => fromByteArray(readRange(path, range)),
     writeBytes: async (path, bytes) => setBytes(path, bytes),
     writeBase64: async (path, base64) => setBytes(path, toByteArray(base64)),
+    appendBase64: async (path, base64) => setBytes(path, concatBytes(getBytes(path), toByteArray(base64))),
     copyFile: async (sourcePath, destinationPath) => addFile(destinationPath, getBytes(sourcePath)),
     async moveFile (sourcePath, destinationPath) {
       addNode(destinationPath, { ...getNode(sourcePath), bytes: getBytes(sourcePath) })

@@ -12,6 +12,9 @@ const VAULT_PATH_PATTERN = /\/(store|share)\/vault(\/|$)/
 // Below this, a failed write is put down to a full disk: some calls report ENOENT whatever the cause.
 const LOW_SPACE_BYTES = 1_000_000
 
+// Base64 conversion runs on the JavaScript thread, where this many bytes take about 20 ms without a JIT.
+const CHUNK_SIZE_BYTES = 192 * 1024
+
 // A moved file keeps its protection class, so the class is set in both directions. Android ignores it.
 function getProtection (path) {
   return { NSFileProtectionKey: VAULT_PATH_PATTERN.test(path) ? 'NSFileProtectionComplete' : 'NSFileProtectionCompleteUntilFirstUserAuthentication' }
@@ -52,13 +55,38 @@ async function statPath (path) {
 }
 
 // A length of 0 reads to the end on iOS, and a read at the end rejects on Android.
-async function readBase64 (path, { position, length }) {
-  const availableLength = Math.min(length, (await statPath(path)).sizeBytes - position)
-  return availableLength > 0 ? fs.read(path, availableLength, position, 'base64') : ''
+async function getAvailableLength (path, { position, length }) {
+  return Math.max(0, Math.min(length, (await statPath(path)).sizeBytes - position))
+}
+
+async function readBase64 (path, range) {
+  const length = await getAvailableLength(path, range)
+  return length > 0 ? runRead(path, () => fs.read(path, length, range.position, 'base64')) : ''
+}
+
+async function readBytes (path, range) {
+  const bytes = new Uint8Array(await getAvailableLength(path, range))
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_SIZE_BYTES) {
+    const length = Math.min(CHUNK_SIZE_BYTES, bytes.length - offset)
+    const chunk = toByteArray(await runRead(path, () => fs.read(path, length, range.position + offset, 'base64')))
+    if (chunk.length !== length) throw new Error(`readBytes: path ${path} returned ${chunk.length} of ${length} bytes`)
+    bytes.set(chunk, offset)
+  }
+  return bytes
 }
 
 function writeBase64 (path, base64) {
   return runWrite(path, base64.length * 3 / 4, () => fs.writeFile(path, base64, { encoding: 'base64', ...getProtection(path) }))
+}
+
+function appendBase64 (path, base64) {
+  return runWrite(path, base64.length * 3 / 4, () => fs.appendFile(path, base64, 'base64'))
+}
+
+async function writeBytes (path, bytes) {
+  const encodeChunk = offset => fromByteArray(bytes.subarray(offset, offset + CHUNK_SIZE_BYTES))
+  await writeBase64(path, encodeChunk(0))
+  for (let offset = CHUNK_SIZE_BYTES; offset < bytes.length; offset += CHUNK_SIZE_BYTES) await appendBase64(path, encodeChunk(offset))
 }
 
 export const fileSystem = {
@@ -82,10 +110,12 @@ export const fileSystem = {
   },
 
   readBase64,
-  readBytes: async (path, range) => toByteArray(await readBase64(path, range)),
-
+  readBytes,
   writeBase64,
-  writeBytes: (path, bytes) => writeBase64(path, fromByteArray(bytes)),
+  writeBytes,
+
+  /** `path` must exist: only a write sets the protection class. */
+  appendBase64,
 
   /** On Android, `sourcePath` may be a content:// URI. */
   copyFile: (sourcePath, destinationPath) => transferFile(fs.copyFile, sourcePath, destinationPath),

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto'
 import * as fs from '@dr.pogodin/react-native-fs'
 import { Platform } from 'react-native'
 
@@ -7,7 +8,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/caches',
   DocumentDirectoryPath: '/files',
   ...Object.fromEntries(
-    ['copyFile', 'exists', 'getFSInfo', 'hash', 'mkdir', 'moveFile', 'pathForGroup', 'read', 'readDir', 'stat', 'unlink', 'writeFile'].map(name => [name, jest.fn()])
+    ['appendFile', 'copyFile', 'exists', 'getFSInfo', 'hash', 'mkdir', 'moveFile', 'pathForGroup', 'read', 'readDir', 'stat', 'unlink', 'writeFile'].map(name => [name, jest.fn()])
   )
 }))
 
@@ -35,6 +36,54 @@ test('a read is cut at the end of the file', async () => {
 test.each([['of length 0', { position: 0, length: 0 }], ['at the end', { position: 10, length: 4 }]])('a read %s does not reach the library', async (title, range) => {
   expect(await fileSystem.readBytes('/a', range)).toHaveLength(0)
   expect(fs.read).not.toHaveBeenCalled()
+})
+
+describe('a large range', () => {
+  const content = randomBytes(1_000_000)
+  const MAX_CHUNK_BASE64_LENGTH = 256 * 1024
+
+  beforeEach(() => {
+    fs.stat.mockResolvedValue({ size: content.length, isDirectory: () => false })
+    fs.read.mockImplementation(async (path, length, position) => content.toString('base64', position, position + length))
+  })
+
+  const getWrittenChunks = () => [...fs.writeFile.mock.calls, ...fs.appendFile.mock.calls].map(([, base64]) => base64)
+
+  test('is read whole', async () => {
+    const bytes = await fileSystem.readBytes('/a', { position: 7, length: 900_000 })
+    expect(content.subarray(7, 900_007).equals(bytes)).toBe(true)
+  })
+
+  test('is read in bounded chunks', async () => {
+    await fileSystem.readBytes('/a', { position: 0, length: content.length })
+    expect(Math.max(...fs.read.mock.calls.map(([, length]) => length * 4 / 3))).toBeLessThanOrEqual(MAX_CHUNK_BASE64_LENGTH)
+  })
+
+  test('is rejected when the file shrinks during the read', async () => {
+    fs.read.mockResolvedValue('')
+    await expect(fileSystem.readBytes('/a', { position: 0, length: 10 })).rejects.toThrow('returned 0 of 10 bytes')
+  })
+
+  test('is written whole', async () => {
+    await fileSystem.writeBytes('/a', content)
+    expect(Buffer.concat(getWrittenChunks().map(base64 => Buffer.from(base64, 'base64'))).equals(content)).toBe(true)
+  })
+
+  test('is written in bounded chunks', async () => {
+    await fileSystem.writeBytes('/a', content)
+    expect(Math.max(...getWrittenChunks().map(base64 => base64.length))).toBeLessThanOrEqual(MAX_CHUNK_BASE64_LENGTH)
+  })
+
+  test('is DISK_FULL when a later chunk finds no space on iOS', async () => {
+    fs.appendFile.mockRejectedValue(createNativeError('RNFS:0', 'The operation couldn’t be completed.'))
+    fs.getFSInfo.mockResolvedValue({ freeSpace: 0 })
+    await expect(fileSystem.writeBytes('/a', content)).rejects.toMatchObject({ code: 'DISK_FULL' })
+  })
+})
+
+test('writing no bytes creates an empty file', async () => {
+  await fileSystem.writeBytes('/a', new Uint8Array())
+  expect(fs.writeFile).toHaveBeenCalledWith('/a', '', expect.objectContaining({ encoding: 'base64' }))
 })
 
 test.each([
