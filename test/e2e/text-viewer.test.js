@@ -3,6 +3,7 @@ import { chooseOption, getButton, getRow } from '#dev/automation/organize.js'
 import { waitUntilIndexed } from '#dev/automation/search.js'
 import { swipe } from '#dev/automation/touch.js'
 import { MAX_READ_BYTES } from '#src/core/offline-page/limits.js'
+import { BLOCK_BYTES } from '#src/webview/text/text-blocks.js'
 import { openApp } from '#test/support/chromium/open-app.js'
 
 const createLines = (count, createLine) => Array.from({ length: count }, (_, index) => createLine(index + 1)).join('\n')
@@ -40,6 +41,21 @@ test('follows a change of theme while open', async () => {
   expect(await frame.locator('html.dark').evaluate(html => getComputedStyle(html).backgroundColor)).toBe('rgb(21, 18, 15)')
 })
 
+test.each([
+  ['a.md', '.reading p'],
+  ['a.txt', '.line'],
+  ['a.py', '.line'],
+  ['a.csv', '[role="cell"]']
+])('follows the system text size while %s is open', async (name, selector) => {
+  const { page } = await openApp()
+  const frame = await openDocument(page, { name, content: 'text' })
+  const getFontSize = () => frame.locator(selector).evaluate(element => parseFloat(getComputedStyle(element).fontSize))
+  const defaultFontSize = await getFontSize()
+  await page.evaluate(() => window.sheaf.controls.setFontScale(2))
+  await frame.locator('html[style*="font-size: 32px"]').waitFor()
+  expect(await getFontSize()).toBe(2 * defaultFontSize)
+})
+
 test('finds text without regard to case or accents, in blocks that are not mounted', async () => {
   const { page } = await openApp()
   const content = createLines(30_000, number => number % 10_000 === 0 ? `Résumé ${number}` : `line ${number}`)
@@ -49,6 +65,24 @@ test('finds text without regard to case or accents, in blocks that are not mount
   await getButton(page, 'Previous match').tap()
   await page.getByText('3 of 3').waitFor()
   expect(await isInViewport(frame.locator('[data-line="30000"] mark.current'))).toBe(true)
+})
+
+describe('a word that is cut between two blocks of a long line', () => {
+  const file = { name: 'a.txt', content: `${'.'.repeat(BLOCK_BYTES - 3)}harbour${'.'.repeat(BLOCK_BYTES)}` }
+
+  test('is counted once and marked on both sides of the cut', async () => {
+    const { page } = await openApp()
+    const frame = await openDocument(page, file)
+    await findInDocument(page, 'harbour')
+    await page.getByText('1 of 1', { exact: true }).waitFor()
+    expect(await frame.locator('mark').allTextContents()).toEqual(['har', 'bour'])
+  })
+
+  test('is marked when a search result opens', async () => {
+    const { page } = await openApp()
+    const frame = await openSearchResult(page, file, 'harbour')
+    expect(await isInViewport(frame.locator('mark.current'))).toBe(true)
+  })
 })
 
 test('opens a search result at its line with the term marked', async () => {
@@ -126,6 +160,15 @@ test('scrolls to the heading that a Markdown link names', async () => {
   const frame = await openDocument(page, { name: 'a.md', content: `[Go](#next-steps)\n\n${'text\n\n'.repeat(100)}## Next steps` })
   await frame.getByText('Go').tap()
   expect(await isInViewport(frame.getByRole('heading'))).toBe(true)
+})
+
+test('ignores a tap on a Markdown anchor that has no address', async () => {
+  const { page } = await openApp()
+  const frame = await openDocument(page, { name: 'a.md', content: '<a name="top">Top</a> [site](https://example.com)' })
+  await frame.getByText('Top').tap()
+  await frame.getByText('site').tap()
+  await page.getByText('Open in another app?').waitFor()
+  expect(await page.getByText('Only web and email links can be opened.').count()).toBe(0)
 })
 
 test('opens Markdown over the size limit as plain text, and says so', async () => {

@@ -3,6 +3,7 @@
 // A view is `async (context, request) => view`. It renders into context.scroller and returns:
 //   status                                  what the app shows around the page (type, counts, modes, sheets, notice)
 //   segmentCount, getSegmentText(index)     the document in parts, mounted or not, for find
+//   getSegmentOverlap(index)                optional: { before, after }, the adjoining text where a line spans segments
 //   revealSegment(index, scrollTo)          mounts a segment and calls scrollTo(element)
 //   targetElement                           the element at request.position, where find starts
 //   setWrap, selectSheet, dispose           optional

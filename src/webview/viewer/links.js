@@ -27,7 +27,8 @@ export function handleLinkTaps (onExternalLink) {
     const link = event.target.closest('a')
     if (link === null) return
     event.preventDefault()
-    const { url = '' } = link.dataset
+    const { url } = link.dataset
+    if (url === undefined) return
     if (!url.startsWith('#')) return onExternalLink(url)
     const anchor = findAnchor(url.slice(1))
     if (anchor) scrollToTop(link.closest('.scroller'), anchor)

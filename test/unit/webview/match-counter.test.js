@@ -2,7 +2,7 @@ import { findSubstringRanges } from '#src/core/search/find-match-ranges.js'
 import { createMatchCounter } from '#src/webview/viewer/find/match-counter.js'
 
 function createCounter (texts) {
-  return createMatchCounter({ segmentCount: texts.length, getText: index => texts[index], findRanges: text => findSubstringRanges(text, 'x') })
+  return createMatchCounter({ segmentCount: texts.length, countMatches: index => findSubstringRanges(texts[index], 'x').length })
 }
 
 test.each([

@@ -49,6 +49,16 @@ test('keeps a CRLF whole when it straddles a block boundary', async () => {
   expect(await blocks.countLines()).toBe(2)
 })
 
+test('gives the adjoining text on both sides of a cut line', async () => {
+  const { blocks } = await openBlocks(Buffer.from(['a', 'b', 'c'].map(letter => letter.repeat(BLOCK_BYTES)).join('')))
+  expect(await blocks.readOverlap(1)).toEqual({ before: expect.stringMatching(/^a+$/), after: expect.stringMatching(/^c+$/) })
+})
+
+test('gives no adjoining text for a block of whole lines', async () => {
+  const { blocks } = await openBlocks(createLog(20_000))
+  expect(await blocks.readOverlap(1)).toEqual({ before: '', after: '' })
+})
+
 test('reads the first block with one ranged read', async () => {
   const { blocks, readRange } = await openBlocks(createLog(200_000))
   await blocks.readBlock(0)

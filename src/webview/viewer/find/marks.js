@@ -19,7 +19,7 @@ export function readText (root) {
     if (node.nodeName === 'BR') previousBlock = null
     if (node.nodeType !== Node.TEXT_NODE) continue
     const block = node.parentElement.closest(BLOCK_SELECTOR)
-    if (block !== previousBlock) text += BLOCK_SEPARATOR
+    if (block !== previousBlock && spans.length > 0) text += BLOCK_SEPARATOR
     previousBlock = block
     spans.push({ node, start: text.length, end: text.length + node.length })
     text += node.data.replaceAll('\n', ' ')

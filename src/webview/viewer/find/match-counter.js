@@ -2,7 +2,7 @@
 
 const YIELD_INTERVAL_MS = 12
 
-export function createMatchCounter ({ segmentCount, getText, findRanges }) {
+export function createMatchCounter ({ segmentCount, countMatches }) {
   const counts = new Array(segmentCount).fill(null)
   let lastYieldTimeMs = Date.now()
   let isCancelled = false
@@ -13,7 +13,7 @@ export function createMatchCounter ({ segmentCount, getText, findRanges }) {
       await new Promise(resolve => setTimeout(resolve))
       lastYieldTimeMs = Date.now()
     }
-    counts[segmentIndex] = findRanges(await getText(segmentIndex)).length
+    counts[segmentIndex] = await countMatches(segmentIndex)
     return counts[segmentIndex]
   }
 

@@ -37,21 +37,25 @@ export async function openTextView ({ scroller, reader, runOperation, addSegment
   const isWrapped = request.isWrapped ?? (!['code', 'csv', 'tsv'].includes(format) || firstBlock.isCut)
   let gutterDigitCount = String(lineCount ?? Math.ceil(reader.sizeBytes / ESTIMATED_BYTES_PER_LINE / 10)).length
 
+  const overlapsByElement = new WeakMap()
+
   async function renderBlock (index) {
     const { lines } = await blocks.readBlock(index)
     const htmlLines = highlighting?.htmlBlocks[index]
-    return createElement('div', {}, lines.map((line, lineIndex) => createElement('div', {
+    const element = createElement('div', {}, lines.map((line, lineIndex) => createElement('div', {
       className: 'line',
       dir: isProse ? 'auto' : 'ltr',
       ...(htmlLines ? { innerHTML: htmlLines[lineIndex] } : { textContent: line })
     })))
+    overlapsByElement.set(element, await blocks.readOverlap(index))
+    return element
   }
 
   // After a jump, the numbers appear once the lines above have been counted.
   async function numberLines (element, index) {
     const firstLineNumber = await blocks.getFirstLineNumber(index, () => element.isConnected)
     if (firstLineNumber === undefined) return
-    const isContinuation = index > 0 && (await blocks.readBlock(index - 1)).isCut
+    const isContinuation = overlapsByElement.get(element).before !== ''
     Array.from(element.children).forEach((line, lineIndex) => {
       if (lineIndex > 0 || !isContinuation) line.dataset.line = firstLineNumber + lineIndex
     })
@@ -60,7 +64,7 @@ export async function openTextView ({ scroller, reader, runOperation, addSegment
   }
 
   function handleMount (element, index) {
-    addSegment(element, index)
+    addSegment(element, index, overlapsByElement.get(element))
     if (!isProse) numberLines(element, index).catch(reportFailure)
   }
 
@@ -94,6 +98,7 @@ export async function openTextView ({ scroller, reader, runOperation, addSegment
     targetElement,
     segmentCount: blocks.count,
     getSegmentText: async index => (await blocks.readBlock(index)).lines.join(BLOCK_SEPARATOR),
+    getSegmentOverlap: blocks.readOverlap,
     revealSegment: list.reveal,
     setWrap,
     dispose: list.dispose
