@@ -2,6 +2,7 @@
 
 /* global WORKER_SOURCE */
 
+import { splitResult } from '#src/core/offline-page/result-parts.js'
 import { connectToApp } from './runtime/app-channel.js'
 import { createChunkLoader } from './runtime/chunk-loader.js'
 import { createFileReader } from './runtime/file-reader.js'
@@ -37,6 +38,8 @@ const channel = connectToApp({
 
   async runOperation ({ operationName, file, options, timeoutMs }) {
     const bytes = file && await createReader(file).readAll({ maxBytes: options.maxBytes })
-    return runOperation(operationName, bytes, options, { timeoutMs })
+    const parts = splitResult(await runOperation(operationName, bytes, options, { timeoutMs }))
+    for (const part of parts.slice(0, -1)) await channel.call('appendResultPart', part)
+    return parts.at(-1)
   }
 })

@@ -3,6 +3,7 @@
 import { AppError } from '../errors.js'
 import { DEFAULT_TIMEOUT_MS } from './limits.js'
 import { createPageSession } from './page-session.js'
+import { mergeResultParts } from './result-parts.js'
 import { withTimeout } from './with-timeout.js'
 
 // Consecutive jobs, such as an indexing batch, share one page load.
@@ -18,6 +19,8 @@ export function createConversionQueue ({ fileSystem }) {
   let nextPageKey = 1
   let isRunning = false
   let idleTimerId = null
+  // What the page has sent so far of the running job's result.
+  let partialResult
 
   function setPage (nextPage) {
     page = nextPage
@@ -29,8 +32,12 @@ export function createConversionQueue ({ fileSystem }) {
     setPage(null)
   }
 
+  function appendResultPart (part) {
+    partialResult = mergeResultParts(partialResult, part)
+  }
+
   function openPage () {
-    const session = createPageSession({ fileSystem })
+    const session = createPageSession({ fileSystem, handlers: { appendResultPart } })
     setPage({ key: nextPageKey++, session, onTerminate: error => page?.session === session && closePage(error) })
   }
 
@@ -39,12 +46,14 @@ export function createConversionQueue ({ fileSystem }) {
     const { session } = page
     try {
       const file = path === undefined ? null : await session.openFile(path)
-      const result = session.call('runOperation', { operationName, file, options, timeoutMs })
-      return await withTimeout(result, { timeoutMs: timeoutMs + PAGE_TIMEOUT_MARGIN_MS, label: operationName })
+      const lastPart = session.call('runOperation', { operationName, file, options, timeoutMs })
+      appendResultPart(await withTimeout(lastPart, { timeoutMs: timeoutMs + PAGE_TIMEOUT_MARGIN_MS, label: operationName }))
+      return partialResult
     } catch (error) {
       if (error.code === 'TIMEOUT') closePage(error)
       throw error
     } finally {
+      partialResult = undefined
       session.closeFile()
     }
   }

@@ -32,6 +32,14 @@ describe('conversion queue', () => {
     await expect(pages[0].call('readBase64', { handle, position: 0, length: 1 })).rejects.toMatchObject({ code: 'READ_DENIED' })
   })
 
+  test('joins the parts of a result, and of that result only', async () => {
+    const { queue, pages } = createQueue(async ({ options: { name } }) => {
+      await pages[0].call('appendResultPart', { text: name })
+      return { text: '!' }
+    })
+    expect(await Promise.all(['a', 'b'].map(name => queue.run('decodeText', { name })))).toEqual([{ text: 'a!' }, { text: 'b!' }])
+  })
+
   test('runs one job at a time', async () => {
     const events = []
     const { queue } = createQueue(async ({ options: { name } }) => {
