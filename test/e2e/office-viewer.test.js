@@ -3,7 +3,7 @@ import { getButton } from '#dev/automation/organize.js'
 import { openSeededFile, submitPassword } from '#dev/automation/viewer.js'
 import { openApp } from '#test/support/chromium/open-app.js'
 import { createDoc, createPpt, encryptPackage } from '#test/support/compound-file-fixtures.js'
-import { createDocx, createParagraph, createWorkbook, PAGE_BREAK } from '#test/support/document-fixtures.js'
+import { addDrawing, createDocx, createParagraph, createWorkbook, PAGE_BREAK } from '#test/support/document-fixtures.js'
 
 const SLIDES_PATH = 'dev/sample-library/files/Work/Launch plan.pptx'
 const FAILURE_MESSAGE = "Can't preview this file."
@@ -56,6 +56,15 @@ describe('tables', () => {
     await frame.getByRole('cell', { name: 'Dry dock' }).waitFor()
     await page.getByRole('tab', { name: 'Blank' }).tap()
     await page.getByText('This sheet has no values.').waitFor()
+  })
+
+  test('says that charts are left out while their sheet is selected', async () => {
+    const { page } = await openApp()
+    await openDocument(page, { ...workbook, content: addDrawing(workbook.content, ['chart']) })
+    const notice = page.getByText('This sheet’s charts aren’t shown.')
+    expect(await notice.count()).toBe(1)
+    await page.getByRole('tab', { name: 'Notes' }).tap()
+    await notice.waitFor({ state: 'detached' })
   })
 
   test('finds a value on another sheet and selects its tab', async () => {

@@ -7,7 +7,9 @@ import { join } from 'node:path'
 
 import { launchBrowser } from '#dev/automation/browser.js'
 import { createPdf, SHIFT_JIS_FONT } from '#dev/automation/create-pdf.js'
+import { MAX_INPUT_BYTES, MAX_TABLE_BYTES } from '#src/core/offline-page/limits.js'
 import { createPageSession } from '#src/core/offline-page/page-session.js'
+import { MAX_PART_LENGTH } from '#src/core/offline-page/result-parts.js'
 import { createDoc, encryptPackage } from '#test/support/compound-file-fixtures.js'
 import { createDocx, createParagraph, createWorkbook } from '#test/support/document-fixtures.js'
 
@@ -31,13 +33,13 @@ afterAll(async () => {
   rmSync(directory, { recursive: true })
 })
 
-async function loadPage (content, { messageTarget = 'window' } = {}) {
+async function loadPage (content, { messageTarget = 'window', sizeBytes } = {}) {
   const bytes = Buffer.from(content)
+  const readBase64 = jest.fn(async (path, { position, length }) => bytes.toString('base64', position, position + length))
+  const appendResultPart = jest.fn()
   const session = createPageSession({
-    fileSystem: {
-      stat: async () => ({ sizeBytes: bytes.length }),
-      readBase64: async (path, { position, length }) => bytes.toString('base64', position, position + length)
-    }
+    fileSystem: { stat: async () => ({ sizeBytes: sizeBytes ?? bytes.length }), readBase64 },
+    handlers: { appendResultPart }
   })
   const page = await browser.newPage()
   await page.exposeFunction('postToApp', session.receive)
@@ -47,6 +49,8 @@ async function loadPage (content, { messageTarget = 'window' } = {}) {
   const file = await session.openFile('file')
   return {
     page,
+    readBase64,
+    appendResultPart,
     run: (operationName, options = {}, timeoutMs = 60_000) => session.call('runOperation', { operationName, file, options, timeoutMs }),
     open: request => session.call('openDocument', { file, ...request })
   }
@@ -55,6 +59,18 @@ async function loadPage (content, { messageTarget = 'window' } = {}) {
 test.each([['iOS', 'window'], ['Android', 'document']])('answers the messages that %s dispatches on %s', async (os, messageTarget) => {
   const { run } = await loadPage('héllo wörld', { messageTarget })
   expect(await run('decodeText')).toEqual({ text: 'héllo wörld', encoding: 'utf-8' })
+})
+
+test('sends a large result in parts', async () => {
+  const { run, appendResultPart } = await loadPage('a'.repeat(MAX_PART_LENGTH + 5))
+  await run('decodeText', { encoding: 'utf-8' })
+  expect(appendResultPart.mock.calls.map(([part]) => part.text.length)).toEqual([MAX_PART_LENGTH, 5])
+})
+
+test.each([['xlsx', MAX_TABLE_BYTES], ['docx', MAX_INPUT_BYTES]])('refuses an oversized %s file without reading it', async (format, maxSizeBytes) => {
+  const { open, readBase64 } = await loadPage('', { sizeBytes: maxSizeBytes + 1 })
+  await expect(open({ format })).rejects.toMatchObject({ code: 'TOO_LARGE' })
+  expect(readBase64).not.toHaveBeenCalled()
 })
 
 test('runs the Worker, too, without the newer built-ins', async () => {

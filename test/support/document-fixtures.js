@@ -1,7 +1,7 @@
 // Small Word and Excel files, built in memory.
 
 import { utils, write } from '@e965/xlsx'
-import { strToU8, zipSync } from 'fflate'
+import { strToU8, unzipSync, zipSync } from 'fflate'
 
 const RELATIONSHIP_TYPE = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships'
 const DOCUMENT_NAMESPACES = {
@@ -42,4 +42,14 @@ export function createWorkbook (rowsBySheetName, { bookType = 'xlsx', hiddenShee
   for (const [name, rows] of Object.entries(rowsBySheetName)) utils.book_append_sheet(workbook, utils.aoa_to_sheet(rows), name)
   if (hiddenSheetName) utils.book_set_sheet_visibility(workbook, hiddenSheetName, 1)
   return new Uint8Array(write(workbook, { type: 'buffer', bookType }))
+}
+
+// Gives the first sheet of an XLSX workbook a drawing part with relationships of these types, such as 'chart' and 'image'.
+export function addDrawing (workbook, types) {
+  const relationships = types.map((type, index) => ({ id: `item${index}`, type, target: `../media/${type}${index}` }))
+  return zipSync({
+    ...unzipSync(workbook),
+    'xl/worksheets/_rels/sheet1.xml.rels': strToU8(createRelationships([{ id: 'drawing', type: 'drawing', target: '../drawings/drawing1.xml' }])),
+    'xl/drawings/_rels/drawing1.xml.rels': strToU8(createRelationships(relationships))
+  })
 }

@@ -1,9 +1,13 @@
 // Refuses an image before its pixels are allocated: 64 megapixels take 256 MB as RGBA.
 
-const MAX_PIXEL_COUNT = 64_000_000
+import { AppError } from '#src/core/errors.js'
+
+const MAX_MEGAPIXEL_COUNT = 64
 
 export function assertPixelCount ({ width, height }) {
-  if (!(width > 0 && height > 0 && width * height <= MAX_PIXEL_COUNT)) {
-    throw new Error(`assertPixelCount: size ${width}x${height} is outside 1 to ${MAX_PIXEL_COUNT} pixels`)
-  }
+  if (!(width > 0 && height > 0)) throw new Error(`assertPixelCount: size ${width}x${height} has no pixels`)
+  if (width * height <= MAX_MEGAPIXEL_COUNT * 1_000_000) return
+  throw new AppError('TOO_LARGE', `assertPixelCount: size ${width}x${height} exceeds ${MAX_MEGAPIXEL_COUNT} megapixels`, {
+    userMessage: `Sheaf previews images of this type up to ${MAX_MEGAPIXEL_COUNT} megapixels.`
+  })
 }

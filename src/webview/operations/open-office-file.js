@@ -3,7 +3,7 @@
 import { unzipSync } from 'fflate'
 
 import { AppError } from '#src/core/errors.js'
-import { assertInputSize, MAX_UNPACKED_BYTES } from '#src/core/offline-page/limits.js'
+import { MAX_UNPACKED_BYTES, MEGABYTE } from '#src/core/offline-page/limits.js'
 
 const PACKAGE_FORMATS_BY_DIRECTORY = { word: 'docx', xl: 'xlsx', ppt: 'pptx' }
 
@@ -26,7 +26,11 @@ function openPackage (bytes) {
     }
   })
   if (format === undefined) throw new AppError('CORRUPT_FILE', 'openPackage: the zip has no word/, xl/ or ppt/ entry')
-  assertInputSize(unpackedBytes, MAX_UNPACKED_BYTES)
+  if (unpackedBytes > MAX_UNPACKED_BYTES) {
+    throw new AppError('TOO_LARGE', `openPackage: unpackedBytes ${unpackedBytes} exceeds ${MAX_UNPACKED_BYTES}`, {
+      userMessage: `It unpacks to more than the ${MAX_UNPACKED_BYTES / MEGABYTE} MB that Sheaf previews.`
+    })
+  }
   return { bytes, format }
 }
 

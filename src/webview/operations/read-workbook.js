@@ -4,10 +4,11 @@ import { read, set_cptable as setCodePageTable, utils } from '@e965/xlsx'
 import * as codePageTable from '@e965/xlsx/dist/cpexcel'
 
 import { createLegacyEncryptionError } from '../office/encryption-errors.js'
+import { listSheetDrawings } from '../office/list-sheet-drawings.js'
 
 setCodePageTable(codePageTable)
 
-const READ_OPTIONS = { type: 'array', dense: true, cellFormula: false, cellHTML: false }
+const READ_OPTIONS = { type: 'array', dense: true, cellFormula: false, cellHTML: false, bookFiles: true }
 
 function parseWorkbook (bytes) {
   try {
@@ -28,12 +29,14 @@ function readRows (sheet) {
   return trimEnd(Array.from(sheet['!data'] ?? [], readCells), cells => cells.length === 0)
 }
 
-// Returns [{ name, rows, merges }]. A merge is { rowIndex, columnIndex, columnCount }.
+// Returns [{ name, rows, merges, drawingTypes }]. A merge is { rowIndex, columnIndex, columnCount }.
 export async function readWorkbook (bytes) {
-  const { SheetNames: names, Sheets: sheets, Workbook: properties } = parseWorkbook(bytes)
+  const workbook = parseWorkbook(bytes)
+  const { SheetNames: names, Sheets: sheets, Workbook: properties } = workbook
   return names.filter((name, index) => sheets[name] && !properties?.Sheets?.[index]?.Hidden).map(name => ({
     name,
     rows: readRows(sheets[name]),
-    merges: (sheets[name]['!merges'] ?? []).map(({ s: first, e: last }) => ({ rowIndex: first.r, columnIndex: first.c, columnCount: last.c - first.c + 1 }))
+    merges: (sheets[name]['!merges'] ?? []).map(({ s: first, e: last }) => ({ rowIndex: first.r, columnIndex: first.c, columnCount: last.c - first.c + 1 })),
+    drawingTypes: listSheetDrawings(workbook, names.indexOf(name))
   }))
 }

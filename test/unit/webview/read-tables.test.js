@@ -1,6 +1,6 @@
 import { readDelimitedText } from '#src/webview/operations/read-delimited-text.js'
 import { getColumnName, layOutSheet } from '#src/webview/viewer/table/sheet-layout.js'
-import { createWorkbook } from '#test/support/document-fixtures.js'
+import { addDrawing, createWorkbook } from '#test/support/document-fixtures.js'
 import { loadPageModule } from '#dev/stand-ins/load-page-module.js'
 
 const { readWorkbook } = loadPageModule('operations/read-workbook.js')
@@ -34,6 +34,15 @@ describe('readWorkbook', () => {
   test('applies number and date formats', async () => {
     const cells = [{ t: 'n', v: 1234.5, z: '#,##0.00' }, { t: 'n', v: 0.25, z: '0%' }, { t: 'n', v: 46_023, z: 'yyyy-mm-dd' }]
     expect((await readWorkbook(createWorkbook({ Sheet: [cells] })))[0].rows).toEqual([['1,234.50', '25%', '2026-01-01']])
+  })
+
+  test.each([
+    [['chart'], ['chart']],
+    [['image', 'chart', 'image'], ['chart', 'picture']],
+    [[], []]
+  ])('reports a drawing of %j as %j, on its own sheet only', async (relationshipTypes, expectedTypes) => {
+    const sheets = await readWorkbook(addDrawing(createWorkbook({ Sales: [[1]], Notes: [[2]] }), relationshipTypes))
+    expect(sheets.map(sheet => sheet.drawingTypes)).toEqual([expectedTypes, []])
   })
 
   test('keeps empty rows and columns before the values', async () => {

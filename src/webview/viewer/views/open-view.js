@@ -1,6 +1,6 @@
 // Chooses the view for a file's format and the requested mode. Views with large libraries load on demand.
 
-import { MAX_MARKDOWN_BYTES, MAX_TABLE_BYTES, MEGABYTE } from '#src/core/offline-page/limits.js'
+import { assertInputSize, MAX_MARKDOWN_BYTES, MAX_TABLE_BYTES, MEGABYTE } from '#src/core/offline-page/limits.js'
 import { openDelimitedView, openWorkbookView } from './table-views.js'
 import { openTextView } from './text-view.js'
 
@@ -40,6 +40,7 @@ const OFFICE_VIEWS = {
 
 async function openOfficeView (context, request) {
   const { format, password } = request
+  if (OFFICE_VIEWS[format] === openWorkbookView) assertInputSize(context.reader.sizeBytes, MAX_TABLE_BYTES)
   const officeFile = await context.runOperation('openOfficeFile', await context.reader.readAll(), { format, password })
   return addStatus(await OFFICE_VIEWS[officeFile.format](context, { ...request, ...officeFile }), { format: officeFile.format })
 }

@@ -10,6 +10,11 @@ import { getBinaryNotice } from './binary-notice.js'
 
 const BINARY_CHECK_ROW_COUNT = 20
 
+function getSheetNotice ({ drawingTypes = [] }, { isTruncated }) {
+  if (isTruncated) return `Only the first ${formatNumber(MAX_COLUMN_COUNT)} columns are shown.`
+  return drawingTypes.length > 0 ? `This sheet’s ${drawingTypes.map(type => `${type}s`).join(' and ')} aren’t shown.` : null
+}
+
 async function openTableView (context, { sheets, sheetIndex: initialSheetIndex, rowIndex = 0, status }) {
   const layouts = sheets.map(layOutSheet)
   const segments = layouts.flatMap(({ blockCount }, sheetIndex) => Array.from({ length: blockCount }, (_, blockIndex) => ({ sheetIndex, blockIndex })))
@@ -30,7 +35,7 @@ async function openTableView (context, { sheets, sheetIndex: initialSheetIndex, 
       countUnit: 'row',
       isEmpty: rows.length === 0,
       selectedCell: null,
-      notice: layout.isTruncated ? `Only the first ${formatNumber(MAX_COLUMN_COUNT)} columns are shown.` : status.notice ?? null
+      notice: getSheetNotice(sheets[sheetIndex], layout) ?? status.notice ?? null
     }
   }
 
@@ -74,6 +79,7 @@ async function openTableView (context, { sheets, sheetIndex: initialSheetIndex, 
 }
 
 export async function openWorkbookView (context, { bytes, position }) {
+  // The extension may have named a format with a higher limit.
   assertInputSize(bytes.length, MAX_TABLE_BYTES)
   const sheets = await context.runOperation('readWorkbook', bytes)
   const sheetIndex = Math.min(position?.sheet ?? 1, sheets.length) - 1
