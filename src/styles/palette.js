@@ -51,7 +51,8 @@ export const darkColors = {
   textSecondary: '#B5AC9F',
   textTertiary: '#9A9184',
   border: '#3D362E',
-  divider: '#2A251F',
+  // Translucent, so that it shows on every surface. It is #2A251F over `surface`.
+  divider: '#E7D0AF1A',
   accent: '#FF6A4A',
   accentWash: '#FF6A4A1F',
   onAccent: '#15120F',
@@ -73,7 +74,8 @@ export const playerColors = {
   textSecondary: '#C4ABA0',
   textTertiary: '#A08A80',
   border: '#4A2A20',
-  divider: '#2B1913',
+  // #2B1913 over `surface`.
+  divider: '#CF745726',
   onAccent: '#0E0907'
 }
 

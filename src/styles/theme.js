@@ -6,7 +6,7 @@ import { darkColors, lightColors, playerColors } from './palette.js'
 
 export const lightTheme = { colors: lightColors, isDark: false }
 export const darkTheme = { colors: darkColors, isDark: true }
-export const playerTheme = { colors: playerColors, isDark: true }
+const playerTheme = { colors: playerColors, isDark: true }
 
 export const ThemeContext = createContext(lightTheme)
 export const PlayerScopeContext = createContext(false)

@@ -51,7 +51,7 @@ function JobPanel ({ label, progress, onCancel, style }) {
 const useStyles = createStyles(({ colors }) => ({
   panel: { paddingHorizontal: 14, paddingBottom: 14, borderWidth: sizes.line, borderColor: colors.divider, backgroundColor: colors.surface },
   heading: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
-  label: { flex: 1 },
+  label: { flex: 1, paddingVertical: spacing.sm },
   cancel: { marginRight: -spacing.sm },
   meter: { height: 12, flexDirection: 'row', gap: 3 },
   segment: { flex: 1, backgroundColor: colors.divider },

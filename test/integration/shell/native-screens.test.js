@@ -27,7 +27,7 @@ const FILES = [
 ]
 
 // A step is the accessibility label of a control to press, or a function.
-const longPress = label => async () => fireEvent(await screen.findByLabelText(label), 'longPress')
+const longPressControl = label => async () => fireEvent(await screen.findByLabelText(label), 'longPress')
 const typeText = (label, text) => async () => fireEvent.changeText(await screen.findByLabelText(label), text)
 const loadMedia = async () => fireEvent(await screen.findByTestId('media', HIDDEN), 'load', { durationMs: 60_000, audioTracks: [], textTracks: [] })
 const rotateToLandscape = () => act(() => Dimensions.set({ window: LANDSCAPE_WINDOW }))
@@ -46,7 +46,7 @@ const VISITS = [
   ['the Browse tab', ['Browse'], 'Reading'],
   ['the Storage tab', ['Storage'], 'Largest files'],
   ['the Settings tab', ['Settings'], 'Version'],
-  ['the selection bar', [longPress(/^notes\.txt,/), 'More'], 'Compress'],
+  ['the selection bar', [longPressControl(/^notes\.txt,/), 'More'], 'Compress'],
   ['the item menu', [FILE_MENU_LABEL], 'Add to collection'],
   ['the Info sheet', [FILE_MENU_LABEL, 'Info'], 'Where'],
   ['the rename dialog', [FILE_MENU_LABEL, 'Rename'], 'Rename file'],
