@@ -1,6 +1,6 @@
 // Multi-select state for one list. It is local, so it ends when the list unmounts.
 
-import { useMemo, useState } from 'react'
+import { startTransition, useMemo, useState } from 'react'
 import { useDispatch } from 'react-redux'
 
 import { listSelectableItems } from '#src/core/library/list-items.js'
@@ -9,22 +9,30 @@ import { showErrorToast } from '#src/store/toasts.js'
 import { useBackHandler } from './use-back-handler.js'
 import { useLibrary } from './use-library.js'
 
+// The actions on a single item need its current record, where the selection may hold only a summary.
+function listSelectedItems (itemsById, loadedItems) {
+  const loadedItem = itemsById?.size === 1 && loadedItems.find(item => itemsById.has(item.id))
+  return loadedItem ? [loadedItem] : [...itemsById?.values() ?? []]
+}
+
 /** `items` are the loaded ones. With `hasNextPage`, selectAll reads the rest of `listing` as { kind, id, sizeBytes, isVault }. */
 export function useSelection ({ listing, items, hasNextPage }) {
   const dispatch = useDispatch()
   const library = useLibrary()
   // null outside multi-select.
   const [itemsById, setItemsById] = useState(null)
-  const selectedItems = useMemo(() => [...itemsById?.values() ?? []], [itemsById])
-  const selectableItems = items.filter(item => !item.isSystem)
+  const selectedItems = useMemo(() => listSelectedItems(itemsById, items), [itemsById, items])
+  const selectableItems = useMemo(() => items.filter(item => !item.isSystem), [items])
   const isSelecting = itemsById !== null
-  const endSelection = () => setItemsById(null)
+  // An update may change every mounted row, and a transition renders them in short tasks.
+  const updateSelection = update => startTransition(() => setItemsById(update))
+  const endSelection = () => updateSelection(null)
 
   useBackHandler(endSelection, isSelecting)
 
   function toggleItem (item) {
     if (item.isSystem) return
-    setItemsById(current => {
+    updateSelection(current => {
       const next = new Map(current ?? [])
       if (!next.delete(item.id)) next.set(item.id, item)
       return next
@@ -34,9 +42,10 @@ export function useSelection ({ listing, items, hasNextPage }) {
   async function selectAll () {
     try {
       const summaries = hasNextPage ? await listSelectableItems(library, { listing }) : []
-      const next = new Map(summaries.map(summary => [summary.id, { ...summary, isVault: items[0].isVault }]))
+      const next = new Map()
+      for (const { kind, id, sizeBytes } of summaries) next.set(id, { kind, id, sizeBytes, isVault: items[0].isVault })
       for (const item of selectableItems) next.set(item.id, item)
-      setItemsById(current => current && next)
+      updateSelection(current => current && next)
     } catch (error) {
       dispatch(showErrorToast(error))
     }
@@ -49,7 +58,7 @@ export function useSelection ({ listing, items, hasNextPage }) {
     isSelected: item => itemsById?.has(item.id) ?? false,
     toggleItem,
     selectAll,
-    selectNone: () => setItemsById(new Map()),
+    selectNone: () => updateSelection(new Map()),
     endSelection
   }
 }

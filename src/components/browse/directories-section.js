@@ -28,8 +28,8 @@ export function DirectoriesSection ({ directories, isTruncated, selection }) {
         key={directory.id}
         directory={directory}
         isDisabled={selection.isSelecting && directory.isSystem}
-        onPress={onPress}
-        onLongPress={onLongPress}
+        onPress={() => onPress(directory)}
+        onLongPress={() => onLongPress(directory)}
         aria-selected={isSelected}
       >
         {isSelecting && <Checkbox isChecked={isSelected} />}

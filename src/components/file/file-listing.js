@@ -2,14 +2,12 @@
 
 import { StyleSheet } from 'react-native'
 
-import { formatShortDate } from '#src/core/formats/format-dates.js'
 import { useListing } from '#src/hooks/use-listing.js'
 import { useSelection } from '#src/hooks/use-selection.js'
 import { useStartOfToday } from '#src/hooks/use-start-of-today.js'
 import { spacing } from '#src/styles/spacing.js'
 
 import { GRID_PADDING, useGridLayout } from './grid-layout.js'
-import { describeItem } from './item-details.js'
 import { ItemList } from './item-list.js'
 import { ItemRow } from './item-row.js'
 import { ItemTile } from './item-tile.js'
@@ -29,8 +27,8 @@ export function FileListing ({ listing, viewMode = 'list', header, toolbar, empt
 
   function renderItem ({ item }) {
     if (isGrid) return <ItemTile size={tileSize} {...getItemProps(item)} />
-    const timeMs = listing.sortKey === 'modifiedAt' ? item.modifiedAt ?? item.createdAt : item.createdAt
-    return <ItemRow detail={describeItem(item, formatShortDate(timeMs, startOfToday))} {...getItemProps(item)} />
+    const timeMs = listing.sortKey === 'modifiedAt' ? item.modifiedAt : item.createdAt
+    return <ItemRow timeMs={timeMs} startOfToday={startOfToday} {...getItemProps(item)} />
   }
 
   return (

@@ -4,7 +4,7 @@ import { formatCount, formatSize } from '#src/core/formats/format-values.js'
 
 const MINUTE_MS = 60_000
 
-export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ')
+const joinDetails = (...parts) => parts.filter(Boolean).join(' · ')
 
 export function describeTotals ({ fileCount, sizeBytes }) {
   return joinDetails(formatCount(fileCount, 'file'), fileCount > 0 && formatSize(sizeBytes))

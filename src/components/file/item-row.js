@@ -11,16 +11,23 @@ import { IconButton } from '#src/components/common/icon-button.js'
 import { Icon } from '#src/components/common/icon.js'
 import { Text } from '#src/components/common/text.js'
 import { Touchable } from '#src/components/common/touchable.js'
+import { formatShortDate } from '#src/core/formats/format-dates.js'
 import { selectPlayingFileId } from '#src/store/audio/slice.js'
 import { createStyles } from '#src/styles/create-styles.js'
 import { sizes, spacing } from '#src/styles/spacing.js'
 
+import { describeItem } from './item-details.js'
 import { ItemThumbnail } from './item-thumbnail.js'
+import { memoizeItemComponent } from './memoize-item-component.js'
 
 // The buttons are siblings of the row's own target, because a screen reader cannot reach a control inside another.
-export function ItemRow ({ item, detail, isSelecting, isSelected, hasDivider = true, trailing, onPress, onLongPress, onShowMenu }) {
+export const ItemRow = memoizeItemComponent(function ItemRow ({
+  item, timeMs = item.createdAt, startOfToday, formatDate = formatShortDate,
+  isSelecting, isSelected, hasDivider = true, trailing, onPress, onLongPress, onShowMenu
+}) {
   const styles = useStyles()
   const isPlaying = useSelector(state => selectPlayingFileId(state) === item.id)
+  const detail = describeItem(item, formatDate(timeMs, startOfToday))
   const buttonCount = isSelecting ? 0 : [onShowMenu, trailing].filter(Boolean).length
 
   return (
@@ -28,14 +35,14 @@ export function ItemRow ({ item, detail, isSelecting, isSelected, hasDivider = t
       <Touchable
         label={[item.name, detail, isPlaying && 'Now playing'].filter(Boolean).join(', ')}
         feedback='highlight'
-        onPress={onPress}
-        onLongPress={onLongPress}
+        onPress={() => onPress(item)}
+        onLongPress={() => onLongPress(item)}
         style={[styles.target, buttonCount > 0 && { paddingRight: buttonCount * sizes.touchTarget + spacing.xs }, isSelected && styles.selected]}
         aria-selected={isSelected}
       >
         <ItemThumbnail item={item} />
         <View style={styles.labels}>
-          <FileName name={item.name} color={isPlaying ? 'accent' : 'text'} />
+          <FileName name={item.name} canWrap color={isPlaying ? 'accent' : 'text'} />
           <Text variant='meta' numberOfLines={2}>{detail}</Text>
         </View>
         {isPlaying && <Icon icon={AudioLines} size={18} color='accent' />}
@@ -43,14 +50,14 @@ export function ItemRow ({ item, detail, isSelecting, isSelected, hasDivider = t
       </Touchable>
       {buttonCount > 0 && (
         <View style={styles.buttons}>
-          {onShowMenu && <IconButton icon={Ellipsis} size={20} color='textSecondary' label={`Actions for ${item.name}`} onPress={onShowMenu} />}
+          {onShowMenu && <IconButton icon={Ellipsis} size={20} color='textSecondary' label={`Actions for ${item.name}`} onPress={() => onShowMenu(item)} />}
           {trailing}
         </View>
       )}
       {hasDivider && <View style={styles.divider} />}
     </View>
   )
-}
+})
 
 const useStyles = createStyles(({ colors }) => ({
   row: { backgroundColor: colors.surface },

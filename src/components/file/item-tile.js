@@ -16,29 +16,37 @@ import { spacing } from '#src/styles/spacing.js'
 import { TILE_GAP } from './grid-layout.js'
 import { describeSize } from './item-details.js'
 import { ItemThumbnail } from './item-thumbnail.js'
+import { memoizeItemComponent } from './memoize-item-component.js'
 
-export function ItemTile ({ item, size, isSelecting, isSelected, onPress, onLongPress, onShowMenu }) {
+export const ItemTile = memoizeItemComponent(function ItemTile ({ item, size, isSelecting, isSelected, onPress, onLongPress, onShowMenu }) {
   const styles = useStyles()
   const isPlaying = useSelector(state => selectPlayingFileId(state) === item.id)
   const detail = describeSize(item)
 
   return (
     <View testID='item-tile' style={[styles.tile, { width: size }]}>
-      <Touchable label={`${item.name}, ${detail}`} onPress={onPress} onLongPress={onLongPress} aria-selected={isSelected}>
+      <Touchable label={`${item.name}, ${detail}`} onPress={() => onPress(item)} onLongPress={() => onLongPress(item)} aria-selected={isSelected}>
         <View style={styles.picture}>
           <ItemThumbnail item={item} size={size} />
           {isSelected && <View style={styles.outline} />}
           {isSelecting && <Checkbox isChecked={isSelected} style={styles.checkbox} />}
         </View>
-        <FileName name={item.name} variant='meta' color={isPlaying ? 'accent' : 'text'} />
+        <FileName name={item.name} canWrap variant='meta' color={isPlaying ? 'accent' : 'text'} />
         <Text variant='meta' numberOfLines={1} style={styles.detail}>{detail}</Text>
       </Touchable>
       {onShowMenu && (
-        <IconButton icon={Ellipsis} size={16} color='textSecondary' label={`Actions for ${item.name}`} onPress={onShowMenu} style={styles.menuButton} />
+        <IconButton
+          icon={Ellipsis}
+          size={16}
+          color='textSecondary'
+          label={`Actions for ${item.name}`}
+          onPress={() => onShowMenu(item)}
+          style={styles.menuButton}
+        />
       )}
     </View>
   )
-}
+})
 
 const useStyles = createStyles(({ colors }) => ({
   tile: { alignSelf: 'center', marginBottom: TILE_GAP },

@@ -39,13 +39,18 @@ export function useItemActions () {
     showInfo
   }
 
-  /** Returns every action as a menu option with `id` and `isDisabled`. onCommit(id) runs once the user has confirmed a change. */
+  /** onCommit(actionId) runs once the user has confirmed a change. */
+  function runAction (actionId, items, { onCommit } = {}) {
+    return handlers[actionId]({ ...createActionTarget(items), onCommit: () => onCommit?.(actionId) })
+  }
+
+  /** Returns every action as a menu option with `id` and `isDisabled`. */
   function getActions (items, { onCommit } = {}) {
     const target = createActionTarget(items)
     return ITEM_ACTIONS.map(({ isAvailable, ...action }) => ({
       ...action,
       isDisabled: items.length === 0 || !isAvailable(target, settings),
-      onSelect: () => handlers[action.id]({ ...target, onCommit: () => onCommit?.(action.id) })
+      onSelect: () => runAction(action.id, items, { onCommit })
     }))
   }
 
@@ -60,6 +65,7 @@ export function useItemActions () {
   }
 
   return {
+    runAction,
     getActions,
     showItemMenu,
     shareItem: file => shareFileIds([file.id]),

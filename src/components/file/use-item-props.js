@@ -1,33 +1,39 @@
-// Returns getItemProps(item, extraOptions): what a tap, a long press and the menu button do on a row or tile.
+// Returns getItemProps(item): the selection state of a row or tile, and what a tap, a long press and the menu button do.
+// The handlers take the item and keep their identity, so that a memoized row renders only when its own state changes.
 
 import SquareCheck from 'lucide-react-native/icons/square-check'
 import { useNavigate } from 'react-router-native'
 
 import { useOpenFile } from '#src/components/viewer/use-open-file.js'
 import { getDirectoryPath } from '#src/hooks/route-paths.js'
+import { useStableCallback } from '#src/hooks/use-stable-callback.js'
 
 import { useItemActions } from './use-item-actions.js'
 
-export function useItemProps ({ listing, selection }) {
+// getExtraOptions(item) returns the menu options that only this list has.
+export function useItemProps ({ listing, selection, getExtraOptions }) {
   const navigate = useNavigate()
   const openFile = useOpenFile()
   const { showItemMenu } = useItemActions()
+  const toggleItem = useStableCallback(selection.toggleItem)
 
-  function openItem (item) {
-    if (item.kind === 'file') openFile(item, { listing })
+  const handlePress = useStableCallback(item => {
+    if (selection.isSelecting) toggleItem(item)
+    else if (item.kind === 'file') openFile(item, { listing })
     else navigate(getDirectoryPath(item.id))
-  }
+  })
 
-  return function getItemProps (item, extraOptions = []) {
-    const toggleItem = () => selection.toggleItem(item)
-    const selectOptions = item.isSystem ? [] : [{ label: 'Select', icon: SquareCheck, onSelect: toggleItem }]
-    return {
-      item,
-      isSelecting: selection.isSelecting && !item.isSystem,
-      isSelected: selection.isSelected(item),
-      onPress: selection.isSelecting ? toggleItem : () => openItem(item),
-      onLongPress: toggleItem,
-      onShowMenu: selection.isSelecting ? undefined : () => showItemMenu(item, { extraOptions: [...selectOptions, ...extraOptions] })
-    }
-  }
+  const showMenu = useStableCallback(item => {
+    const selectOptions = item.isSystem ? [] : [{ label: 'Select', icon: SquareCheck, onSelect: () => toggleItem(item) }]
+    showItemMenu(item, { extraOptions: [...selectOptions, ...getExtraOptions?.(item) ?? []] })
+  })
+
+  return item => ({
+    item,
+    isSelecting: selection.isSelecting && !item.isSystem,
+    isSelected: selection.isSelected(item),
+    onPress: handlePress,
+    onLongPress: toggleItem,
+    onShowMenu: selection.isSelecting ? undefined : showMenu
+  })
 }
