@@ -1,5 +1,7 @@
 // Sorted listings, paged by key so that a page costs the same wherever it starts.
 
+import { forEachInSlices } from '#src/core/utilities/for-each-in-slices.js'
+
 import { describeSource } from './listing-sources.js'
 import { toDirectory, toFile } from './records.js'
 
@@ -31,18 +33,24 @@ function describeDirectories ({ directory }, { sortKey = 'name', sortDirection }
   }
 }
 
-function selectRows (database, { from, where, params, orderColumns, isDescending }, { columns, afterKey, limit = -1 }) {
+function buildSelect ({ from, where, params, orderColumns, isDescending }, { columns, afterKey, limit = -1 }) {
   const keyCondition = afterKey ? `AND (${orderColumns}) ${isDescending ? '<' : '>'} (${afterKey.map(() => '?')})` : ''
   const order = orderColumns.map(column => `${column} ${isDescending ? 'DESC' : 'ASC'}`)
-  return database.query(
-    `SELECT ${columns} FROM ${from} WHERE ${where} ${keyCondition} ORDER BY ${order} LIMIT ?`,
-    [...params, ...afterKey ?? [], limit]
-  )
+  return { sql: `SELECT ${columns} FROM ${from} WHERE ${where} ${keyCondition} ORDER BY ${order} LIMIT ?`, params: [...params, ...afterKey ?? [], limit] }
+}
+
+// Returns one array for each of `columns`. They arrive as JSON, because the JavaScript thread would build an object for each row.
+async function selectColumns (database, query, columns) {
+  const aliases = columns.map((_, index) => `column_${index}`)
+  const { sql, params } = buildSelect(query, { columns: columns.map((column, index) => `${column} AS ${aliases[index]}`) })
+  const [row] = await database.query(`SELECT ${aliases.map(alias => `json_group_array(${alias}) AS ${alias}`)} FROM (${sql})`, params)
+  return aliases.map(alias => JSON.parse(row[alias]))
 }
 
 async function selectPage (database, query, { columns, afterKey, limit }) {
   const keyColumns = query.orderColumns.map((column, index) => `${column} AS key_${index}`)
-  const rows = await selectRows(database, query, { columns: `${columns}, ${keyColumns}`, afterKey, limit: limit + 1 })
+  const { sql, params } = buildSelect(query, { columns: `${columns}, ${keyColumns}`, afterKey, limit: limit + 1 })
+  const rows = await database.query(sql, params)
   if (rows.length <= limit) return { rows, nextKey: null }
   return { rows: rows.slice(0, limit), nextKey: query.orderColumns.map((_, index) => rows[limit - 1][`key_${index}`]) }
 }
@@ -63,7 +71,7 @@ async function listFilePage (database, query, options) {
 
 /** Directories come before files. The page on which they end may hold up to twice `limit` items. */
 export async function listItems (library, { listing, cursor = null, limit = PAGE_SIZE, itemKind }) {
-  const source = await describeSource(library, listing.source)
+  const source = await describeSource(library, listing.source, listing)
   const getOptions = kind => ({ limit, afterKey: cursor?.kind === kind ? cursor.afterKey : undefined })
 
   const hasDirectories = source.directory && itemKind !== 'file' && cursor?.kind !== 'file'
@@ -78,24 +86,26 @@ export async function listItems (library, { listing, cursor = null, limit = PAGE
 
 /** The ids of a whole listing's files, in its order. */
 export async function listFileIds (library, { listing, typeGroup }) {
-  const query = describeFiles(await describeSource(library, listing.source), listing)
+  const query = describeFiles(await describeSource(library, listing.source, listing), listing)
   // The unary plus keeps the planner on the index of the listing itself.
   const filter = typeGroup && { where: `${query.where} AND +type_group = ?`, params: [...query.params, typeGroup] }
-  const rows = await selectRows(library.database, { ...query, ...filter }, { columns: 'files.id' })
-  return rows.map(row => row.id)
+  const [fileIds] = await selectColumns(library.database, { ...query, ...filter }, ['files.id'])
+  return fileIds
 }
 
 /** What "Select all" selects: { kind, id, sizeBytes } of every item but the system directories. */
 export async function listSelectableItems (library, { listing }) {
-  const source = await describeSource(library, listing.source)
-  const fileRows = await selectRows(library.database, describeFiles(source, listing), {
-    columns: "'file' AS kind, files.id, size_bytes AS sizeBytes"
-  })
-  if (!source.directory) return fileRows
+  const source = await describeSource(library, listing.source, listing)
+  const items = []
+  async function addItems (kind, query, idColumn) {
+    const [ids, sizes] = await selectColumns(library.database, query, [idColumn, 'size_bytes'])
+    await forEachInSlices(ids, (id, index) => items.push({ kind, id, sizeBytes: sizes[index] }))
+  }
 
-  const directories = describeDirectories(source, listing)
-  const directoryRows = await selectRows(library.database, { ...directories, where: `${directories.where} AND is_system = 0` }, {
-    columns: "'directory' AS kind, id, size_bytes AS sizeBytes"
-  })
-  return [...directoryRows, ...fileRows]
+  if (source.directory) {
+    const query = describeDirectories(source, listing)
+    await addItems('directory', { ...query, where: `${query.where} AND is_system = 0` }, 'id')
+  }
+  await addItems('file', describeFiles(source, listing), 'files.id')
+  return items
 }

@@ -1,6 +1,7 @@
 // Translates a listing's source into the FROM and WHERE clauses that select its files.
 
 import { AppError } from '#src/core/errors.js'
+import { TYPE_GROUP_LABELS } from '#src/core/formats/type-group-labels.js'
 
 import { assertAccessible, requireDirectory } from './get-items.js'
 import { SMART_CATEGORIES } from './smart-categories.js'
@@ -20,13 +21,32 @@ function describeTypeGroups (typeGroups) {
   return { from: `(${selects.join(' UNION ALL ')}) AS files`, where: '1', params: typeGroups, typeGroups }
 }
 
-function describeCategory (library, { categoryId }) {
+async function isMajorityInRange ({ database }, { column, minValue }) {
+  const rows = await database.query(
+    `SELECT 1 FROM non_vault_files WHERE ${column} >= ? LIMIT 1 OFFSET (SELECT sum(file_count) / 2 FROM type_totals WHERE is_vault = 0)`,
+    [minValue]
+  )
+  return rows.length > 0
+}
+
+// No index serves both a range and another order. A small range is read and sorted. One that holds most of the library, as
+// Recent does after a first import, is filtered out of the whole library in that order, which stops when the page is full.
+async function describeRange (library, { column, minValue, isInListingOrder }) {
+  const range = { from: NON_VAULT_FILES, where: `${column} >= ?`, params: [minValue] }
+  if (isInListingOrder || !await isMajorityInRange(library, { column, minValue })) return range
+  const { from, params } = describeTypeGroups(Object.keys(TYPE_GROUP_LABELS))
+  // The unary plus keeps the planner off the range's index.
+  return { from, where: `+${column} >= ?`, params: [...params, minValue], excludedRange: { ...range, where: `${column} < ?` } }
+}
+
+function describeCategory (library, { categoryId }, sortKey) {
   const category = SMART_CATEGORIES.find(({ id }) => id === categoryId)
   if (!category) throw new AppError('NOT_FOUND', `categoryId ${categoryId} does not exist`)
   const { typeGroups, minSizeBytes, addedWithinDays } = category.rule
   if (typeGroups) return describeTypeGroups(typeGroups)
-  if (minSizeBytes) return { from: NON_VAULT_FILES, where: 'size_bytes >= ?', params: [minSizeBytes] }
-  return { from: NON_VAULT_FILES, where: 'created_at >= ?', params: [library.getTime() - addedWithinDays * DAY_MS] }
+  if (minSizeBytes) return describeRange(library, { column: 'size_bytes', minValue: minSizeBytes, isInListingOrder: sortKey === 'size' })
+  const minValue = library.getTime() - addedWithinDays * DAY_MS
+  return describeRange(library, { column: 'created_at', minValue, isInListingOrder: sortKey === 'createdAt' })
 }
 
 async function describeDirectory (library, { directoryId }) {
@@ -53,7 +73,10 @@ const DESCRIBERS = {
   })
 }
 
-/** Returns { from, where, params, fixedOrderColumn?, directory?, typeGroups? }. The files have the alias `files`. */
-export async function describeSource (library, source) {
-  return DESCRIBERS[source.type](library, source)
+/**
+ * Returns { from, where, params, fixedOrderColumn?, directory?, typeGroups?, excludedRange? }. The files have the alias
+ * `files`. excludedRange selects the rest of the library, when that is the smaller part.
+ */
+export async function describeSource (library, source, { sortKey } = {}) {
+  return DESCRIBERS[source.type](library, source, sortKey)
 }

@@ -18,16 +18,28 @@ export function sumTotals (totals) {
   }
 }
 
+async function countFiles (database, { from, where, params }) {
+  const [totals] = await database.query(`SELECT count(*) AS fileCount, total(size_bytes) AS sizeBytes FROM ${from} WHERE ${where}`, params)
+  return totals
+}
+
+async function getSubtreeTotals (database, { directoryId }) {
+  const [totals] = await database.query(
+    `SELECT total(file_count) AS fileCount, total(size_bytes) AS sizeBytes FROM non_vault_directories WHERE id IN (${SELECT_SUBTREE_IDS})`,
+    [directoryId]
+  )
+  return totals
+}
+
 /** For a directory source, counts its own files and not those of its descendants. */
 export async function getListingTotals (library, { source }) {
-  const { from, where, params, directory, typeGroups } = await describeSource(library, source)
+  if (source.type === 'subtree') return getSubtreeTotals(library.database, source)
+  const { directory, typeGroups, excludedRange, ...query } = await describeSource(library, source)
   if (directory) return sumTotals([directory])
   if (typeGroups) return sumTotals((await getTypeTotals(library)).filter(({ typeGroup }) => typeGroups.includes(typeGroup)))
-  const sql = source.type === 'subtree'
-    ? `SELECT total(file_count) AS fileCount, total(size_bytes) AS sizeBytes FROM non_vault_directories WHERE id IN (${SELECT_SUBTREE_IDS})`
-    : `SELECT count(*) AS fileCount, total(size_bytes) AS sizeBytes FROM ${from} WHERE ${where}`
-  const [totals] = await library.database.query(sql, params)
-  return totals
+  if (!excludedRange) return countFiles(library.database, query)
+  const [typeTotals, excluded] = await Promise.all([getTypeTotals(library), countFiles(library.database, excludedRange)])
+  return sumTotals([...typeTotals, { fileCount: -excluded.fileCount, sizeBytes: -excluded.sizeBytes }])
 }
 
 /** Counts the selected items and everything inside them. */

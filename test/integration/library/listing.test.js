@@ -28,6 +28,13 @@ async function listPagedNames (listing, limit) {
   return names
 }
 
+async function explainFileQuery (listing) {
+  const query = jest.fn(library.database.query)
+  await listItems({ ...library, database: { query } }, { listing })
+  const [sql, params] = query.mock.lastCall
+  return (await library.database.query(`EXPLAIN QUERY PLAN ${sql}`, params)).map(step => step.detail)
+}
+
 test('lists directories first, then files in natural name order', async () => {
   expect(await listNames(library, INBOX_DIRECTORY_ID))
     .toEqual(['archive', 'Clients', 'Drafts', 'élan.js', 'old.png', 'Page 2.txt', 'page 10.md', 'zebra.png'])
@@ -43,18 +50,24 @@ test.each(ORDERS)('small pages by %s %s join into the whole listing', async (sor
   expect(await listPagedNames(listing, 2)).toEqual(await listPagedNames(listing, 100))
 })
 
-describe.each([INBOX, ...['images', 'code-and-text'].map(categoryId => ({ type: 'category', categoryId }))])('the source %j', source => {
+describe.each([INBOX, ...['images', 'code-and-text', 'recent'].map(categoryId => ({ type: 'category', categoryId }))])('the source %j', source => {
   test.each(ORDERS)('reads files by %s %s from an index, without sorting', async (sortKey, sortDirection) => {
-    const query = jest.fn(library.database.query)
-    await listItems({ ...library, database: { query } }, { listing: { source, sortKey, sortDirection } })
-    const [sql, params] = query.mock.lastCall
-    const plan = await library.database.query(`EXPLAIN QUERY PLAN ${sql}`, params)
-    expect(plan.map(step => step.detail).filter(detail => !/^(SEARCH files USING INDEX|MERGE|LEFT|RIGHT)/.test(detail))).toEqual([])
+    const plan = await explainFileQuery({ source, sortKey, sortDirection })
+    expect(plan.filter(step => !/^(SEARCH files USING INDEX|MERGE|LEFT|RIGHT)/.test(step))).toEqual([])
   })
 })
 
 test('the Recent category leaves out a file added 8 days ago', async () => {
   expect(await listPagedNames({ source: { type: 'category', categoryId: 'recent' } }, 2)).toEqual(['élan.js', 'Page 2.txt', 'page 10.md', 'zebra.png'])
+})
+
+test('the Recent category totals leave out a file added 8 days ago', async () => {
+  expect(await getListingTotals(library, { source: { type: 'category', categoryId: 'recent' } })).toEqual({ fileCount: 4, sizeBytes: 10 })
+})
+
+test('a category that holds few of the files reads only its range', async () => {
+  const plan = await explainFileQuery({ source: { type: 'category', categoryId: 'large-files' }, sortKey: 'name' })
+  expect(plan[0]).toMatch(/^SEARCH files USING INDEX \w+ \(size_bytes>\?\)/)
 })
 
 test('the Code & Text category totals both type groups', async () => {
@@ -67,6 +80,17 @@ test('a subtree lists the files of descendants', async () => {
 
 test('listFileIds keeps one type group', async () => {
   expect(await listFileIds(library, { listing: { source: INBOX }, typeGroup: 'image' })).toHaveLength(2)
+})
+
+test.each(ORDERS)('listFileIds follows the order by %s %s', async (sortKey, sortDirection) => {
+  const listing = { source: { type: 'category', categoryId: 'recent' }, sortKey, sortDirection }
+  expect(await listFileIds(library, { listing })).toEqual((await listItems(library, { listing })).items.map(file => file.id))
+})
+
+test('Select all gives the kind, id and size of each item', async () => {
+  const listing = { source: INBOX }
+  const { items } = await listItems(library, { listing })
+  expect(await listSelectableItems(library, { listing })).toEqual(items.map(({ kind, id, sizeBytes }) => ({ kind, id, sizeBytes })))
 })
 
 test('Select all leaves out Inbox', async () => {
