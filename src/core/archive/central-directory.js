@@ -2,9 +2,12 @@
 // The zip library cannot be used for this: it decodes the names itself, and loses legacy ones.
 
 import { AppError } from '#src/core/errors.js'
-import { formatNumber } from '#src/core/formats/format-values.js'
+import { formatNumber, formatSize } from '#src/core/formats/format-values.js'
 
 export const MAX_ENTRY_COUNT = 100_000
+
+// The list is held in memory. This allows 500 bytes for each entry.
+export const MAX_DIRECTORY_BYTES = 50_000_000
 
 const END_SIGNATURE = 0x06054b50
 const ZIP64_LOCATOR_SIGNATURE = 0x07064b50
@@ -16,9 +19,10 @@ const ENTRY_HEADER_LENGTH = 46
 const MAX_FIELD_LENGTH = 0xffff
 const ZIP64_MARKER = 0xffffffff
 const EXTRA_FIELD_IDS = { zip64: 0x0001, unicodePath: 0x7075, aes: 0x9901 }
+const MAX_ENTRY_LENGTH = ENTRY_HEADER_LENGTH + 3 * MAX_FIELD_LENGTH
 
-// Holds the longest possible entry, and is small enough to parse in one short task.
-const READ_LENGTH = 200_000
+// Small enough to decode and parse in one short task.
+const READ_LENGTH = 32_000
 
 function createCorruptError (message) {
   return new AppError('CORRUPT_ARCHIVE', `readCentralDirectory: ${message}`, { userMessage: 'This archive is damaged or is not a zip file.' })
@@ -92,17 +96,28 @@ function getEntryLength (view, offset) {
   return offset + length > view.byteLength ? null : length
 }
 
-function assertSupported ({ diskNumber, entryCount }) {
+export function assertEntryCount (entryCount) {
+  if (entryCount <= MAX_ENTRY_COUNT) return
+  throw new AppError('TOO_MANY_ENTRIES', `assertEntryCount: entryCount ${entryCount} exceeds ${MAX_ENTRY_COUNT}`, {
+    userMessage: `This archive has more than ${formatNumber(MAX_ENTRY_COUNT)} entries, which is more than Sheaf can open.`
+  })
+}
+
+function assertDirectoryLength (length) {
+  if (length <= MAX_DIRECTORY_BYTES) return
+  throw new AppError('TOO_MANY_ENTRIES', `assertDirectoryLength: length ${length} exceeds ${MAX_DIRECTORY_BYTES}`, {
+    userMessage: `This archive's list of entries is over ${formatSize(MAX_DIRECTORY_BYTES)}, which is more than Sheaf can open.`
+  })
+}
+
+function assertSupported ({ diskNumber, entryCount, length }) {
   if (diskNumber !== 0) {
     throw new AppError('UNSUPPORTED_ARCHIVE', `readCentralDirectory: diskNumber is ${diskNumber}`, {
       userMessage: 'This is one part of a split archive, which Sheaf can\'t extract.'
     })
   }
-  if (entryCount > MAX_ENTRY_COUNT) {
-    throw new AppError('TOO_MANY_ENTRIES', `readCentralDirectory: entryCount ${entryCount} exceeds ${MAX_ENTRY_COUNT}`, {
-      userMessage: `This archive has more than ${formatNumber(MAX_ENTRY_COUNT)} entries, which is more than Sheaf can open.`
-    })
-  }
+  assertEntryCount(entryCount)
+  assertDirectoryLength(length)
 }
 
 /** Returns the entries in the archive's order. rawName has one character for each byte. */
@@ -114,7 +129,8 @@ export async function readCentralDirectory (fileSystem, { path, sizeBytes }) {
   const entries = []
   let { position } = endRecord
   while (entries.length < endRecord.entryCount) {
-    const view = await readView(position, READ_LENGTH)
+    let view = await readView(position, READ_LENGTH)
+    if (getEntryLength(view, 0) === null) view = await readView(position, MAX_ENTRY_LENGTH)
     let offset = 0
     for (let length = getEntryLength(view, 0); length && entries.length < endRecord.entryCount; length = getEntryLength(view, offset)) {
       entries.push(parseEntry(view, offset))
@@ -122,6 +138,8 @@ export async function readCentralDirectory (fileSystem, { path, sizeBytes }) {
     }
     if (offset === 0) throw createCorruptError(`entry ${entries.length} is truncated`)
     position += offset
+    // The end record may understate the length.
+    assertDirectoryLength(position - endRecord.position)
   }
   // Some tools let the 16-bit count overflow. The zip library would then leave out the rest without a word.
   if (position < endRecord.position + endRecord.length) throw createCorruptError(`there are more entries than entryCount ${entries.length}`)

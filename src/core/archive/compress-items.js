@@ -1,36 +1,42 @@
 // Compresses a selection into a new zip file beside it.
 
 import { AppError, throwIfCancelled } from '#src/core/errors.js'
-import { getFiles } from '#src/core/library/get-items.js'
 import { importFiles } from '#src/core/library/import-files.js'
 import { joinName } from '#src/core/library/names.js'
 import { readSelectionTree } from '#src/core/library/read-selection.js'
 import { withStagingDirectory } from '#src/core/library/staging.js'
-import { INBOX_DIRECTORY_ID } from '#src/core/library/system-directories.js'
+import { INBOX_DIRECTORY_ID, VAULT_DIRECTORY_ID } from '#src/core/library/system-directories.js'
 import { getSelectionTotals } from '#src/core/library/totals.js'
-import { getStagedNames } from '#src/core/sharing/staged-names.js'
+import { createStagedNameResolver } from '#src/core/sharing/staged-names.js'
 
 // The zip library takes entry names from the disk, so the tree is copied under its display names.
-async function stageTree (library, node, { outputDirectory, signal }) {
+async function stageTree (library, node, { outputDirectory, signal, onFileStaged }) {
   await library.fileSystem.makeDirectory(outputDirectory)
-  const items = [...node.directories, ...node.files]
-  const names = getStagedNames(items.map(item => item.name))
-  for (const [index, item] of items.entries()) {
+  const reserveName = createStagedNameResolver()
+  for (const item of [...node.directories, ...node.files]) {
     throwIfCancelled(signal)
-    const outputPath = `${outputDirectory}/${names[index]}`
-    if (item.kind === 'file') await library.fileSystem.copyFile(library.paths.getFilePath(item), outputPath)
-    else await stageTree(library, item, { outputDirectory: outputPath, signal })
+    const outputPath = `${outputDirectory}/${reserveName(item.name)}`
+    if (item.kind === 'file') {
+      await library.fileSystem.copyFile(library.paths.getFilePath(item), outputPath)
+      onFileStaged(item)
+    } else {
+      await stageTree(library, item, { outputDirectory: outputPath, signal, onFileStaged })
+    }
   }
 }
 
 // Items from several directories, as in a category, have no directory in common.
 function getTargetDirectoryId (items) {
-  const parentIds = new Set(items.map(item => item.directoryId ?? item.parentId))
-  return parentIds.size === 1 ? [...parentIds][0] : INBOX_DIRECTORY_ID
+  const getParentId = item => item.directoryId ?? item.parentId
+  if (items.every(item => getParentId(item) === getParentId(items[0]))) return getParentId(items[0])
+  return items[0].isVault ? VAULT_DIRECTORY_ID : INBOX_DIRECTORY_ID
 }
 
-/** Returns the new file, or throws CANCELLED and leaves nothing. */
-export async function compressItems (library, { selection, signal, onProgress }) {
+/**
+ * onStagingProgress follows the copy of the items, and onProgress the compression after it.
+ * Returns { id, name } of the new file, or throws CANCELLED and leaves nothing.
+ */
+export async function compressItems (library, { selection, signal, onStagingProgress, onProgress }) {
   const tree = await readSelectionTree(library, selection)
   const items = [...tree.directories, ...tree.files]
   if (items.length === 0) throw new AppError('NOT_FOUND', 'compressItems: no item of the selection exists')
@@ -40,23 +46,26 @@ export async function compressItems (library, { selection, signal, onProgress })
   return withStagingDirectory(library, { isVault }, async stagingDirectory => {
     const inputDirectory = `${stagingDirectory}/input`
     const archivePath = `${stagingDirectory}/output.zip`
-    await stageTree(library, tree, { outputDirectory: inputDirectory, signal })
-    await library.platform.archiver.compress({
-      inputDirectory,
-      archivePath,
-      signal,
-      onProgress: fraction => onProgress?.({ completedBytes: Math.round(fraction * totalBytes), totalBytes })
-    })
+    let completedBytes = 0
+    function onFileStaged (file) {
+      completedBytes += file.sizeBytes
+      onStagingProgress?.({ completedBytes, totalBytes })
+    }
+    await stageTree(library, tree, { outputDirectory: inputDirectory, signal, onFileStaged })
+    const reportFraction = fraction => onProgress?.({ completedBytes: Math.round(fraction * totalBytes), totalBytes })
+    reportFraction(0)
+    await library.platform.archiver.compress({ inputDirectory, archivePath, signal, onProgress: reportFraction })
     throwIfCancelled(signal)
 
     const name = joinName({ stem: items.length === 1 ? items[0].name : 'Archive', extension: 'zip' })
     const { fileIds, failures: [failure] } = await importFiles(library, {
       sources: [{ name, writeTo: path => library.fileSystem.moveFile(archivePath, path) }],
-      targetDirectoryId: isVault ? items[0].directoryId ?? items[0].parentId : getTargetDirectoryId(items),
+      targetDirectoryId: getTargetDirectoryId(items),
       importedFrom: 'compress'
     })
     if (failure) throw new AppError(failure.code, `compressItems: ${name} could not be imported`, { userMessage: failure.message })
-    const [file] = await getFiles(library, { fileIds })
+    // Not getFile, which throws if the vault has locked during the job.
+    const [file] = await library.database.query('SELECT id, name FROM files WHERE id = ?', fileIds)
     return file
   })
 }

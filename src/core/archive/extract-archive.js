@@ -3,12 +3,11 @@
 
 import { AppError } from '#src/core/errors.js'
 import { formatSize } from '#src/core/formats/format-values.js'
-import { requireDirectory } from '#src/core/library/get-items.js'
+import { createDepthError, MAX_DIRECTORY_DEPTH } from '#src/core/library/create-directory.js'
+import { findAncestors, requireDirectory } from '#src/core/library/get-items.js'
 import { importTree } from '#src/core/library/import-tree.js'
 import { splitExtension } from '#src/core/library/names.js'
 import { withStagingDirectory } from '#src/core/library/staging.js'
-
-import { getExtractedFiles } from './read-archive.js'
 
 export const FREE_SPACE_MARGIN_BYTES = 200_000_000
 
@@ -28,32 +27,21 @@ export async function assertSpaceToExtract (library, { archive }) {
   }
 }
 
-const createNode = name => ({ name, sources: [], directories: [], directoriesByName: new Map() })
-
-function getChildNode (node, name) {
-  if (!node.directoriesByName.has(name)) {
-    node.directoriesByName.set(name, createNode(name))
-    node.directories.push(node.directoriesByName.get(name))
-  }
-  return node.directoriesByName.get(name)
+// "Work.zip" that holds only "Work/" gives one directory, not two nested ones.
+function getRootNode ({ tree }, name) {
+  const isWrapped = tree.files.length === 0 && tree.directories.length === 1 && tree.directories[0].name === name
+  return isWrapped ? tree.directories[0] : { ...tree, name }
 }
 
-function buildTree ({ fileSystem }, { rootName, entries, stagingDirectory }) {
-  const root = createNode(rootName)
-  for (const { index, path, isDirectory, sizeBytes, modifiedAt } of entries.filter(entry => !entry.skipReason)) {
-    const segments = path.split('/')
-    const name = isDirectory ? null : segments.pop()
-    const node = segments.reduce(getChildNode, root)
-    if (isDirectory) continue
-    node.sources.push({ name, sizeBytes, modifiedAt, writeTo: outputPath => fileSystem.moveFile(`${stagingDirectory}/${index}`, outputPath) })
-  }
-  // "Work.zip" that holds only "Work/" gives one directory, not two nested ones.
-  const isWrapped = root.sources.length === 0 && root.directories.length === 1 && root.directories[0].name === rootName
-  return isWrapped ? root.directories[0] : root
+// Refuses before anything is written what importTree would only notice after decompression.
+async function assertDepthToExtract (library, { archive, root, targetDirectoryId }) {
+  const { length: rootDepth } = await findAncestors(library, { directoryId: targetDirectoryId })
+  const depth = rootDepth + archive.depth - root.depth
+  if (depth > MAX_DIRECTORY_DEPTH) throw createDepthError(depth)
 }
 
 // The archiver reports a fraction of the bytes, which only grows.
-function createProgressListener (files, totalBytes, onProgress) {
+function createProgressListener ({ files, sizeBytes: totalBytes }, onProgress) {
   let completedCount = 0
   let completedBytes = 0
   return fraction => {
@@ -65,32 +53,41 @@ function createProgressListener (files, totalBytes, onProgress) {
 }
 
 async function extractToStaging (library, { file, archive, password, stagingDirectory, signal, onProgress }) {
-  const files = getExtractedFiles(archive.entries)
-  if (files.length === 0) return
+  if (archive.files.length === 0) return
   try {
     await library.platform.archiver.extract({
       archivePath: library.paths.getFilePath(file),
-      entryIndexes: files.map(entry => entry.index),
+      entryIndexes: archive.files.map(entry => entry.index),
       outputDirectory: stagingDirectory,
       password,
       signal,
-      onProgress: createProgressListener(files, archive.sizeBytes, onProgress)
+      onProgress: createProgressListener(archive, onProgress)
     })
   } catch (error) {
     throw error.code in USER_MESSAGES ? new AppError(error.code, error.message, { userMessage: USER_MESSAGES[error.code], cause: error }) : error
   }
 }
 
-/** `archive` is the result of readArchive. Returns { directory, failures }, or throws CANCELLED and leaves nothing. */
-export async function extractArchive (library, { file, archive, targetDirectoryId, password, signal, onProgress }) {
+/**
+ * `archive` is the result of readArchive. onProgress follows the decompression, and onImportProgress the import after it.
+ * Returns { directory, failures }, or throws CANCELLED and leaves nothing.
+ */
+export async function extractArchive (library, { file, archive, targetDirectoryId, password, signal, onProgress, onImportProgress }) {
   const target = await requireDirectory(library, { directoryId: targetDirectoryId })
+  const root = getRootNode(archive, splitExtension(file.name).stem)
+  await assertDepthToExtract(library, { archive, root, targetDirectoryId })
   await assertSpaceToExtract(library, { archive })
 
   return withStagingDirectory(library, { isVault: file.isVault || target.isVault }, async stagingDirectory => {
     await extractToStaging(library, { file, archive, password, stagingDirectory, signal, onProgress })
-    const root = buildTree(library, { rootName: splitExtension(file.name).stem, entries: archive.entries, stagingDirectory })
-    const tree = { sources: [], directories: [root] }
-    const result = await importTree(library, { tree, targetDirectoryId, importedFrom: 'extract', signal, onProgress })
+    const toSource = ({ index, path, sizeBytes, modifiedAt }) => ({
+      name: path.slice(path.lastIndexOf('/') + 1),
+      sizeBytes,
+      modifiedAt,
+      writeTo: outputPath => library.fileSystem.moveFile(`${stagingDirectory}/${index}`, outputPath)
+    })
+    const tree = { files: [], directories: [root] }
+    const result = await importTree(library, { tree, toSource, targetDirectoryId, importedFrom: 'extract', signal, onProgress: onImportProgress })
     if (result.isCancelled) throw new AppError('CANCELLED', 'extractArchive: signal was aborted')
     return { directory: result.directories[0] ?? null, failures: result.failures }
   })

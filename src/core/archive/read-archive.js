@@ -1,27 +1,22 @@
 // Lists an archive's entries and decides which of them can be extracted.
 
+import { MAX_DIRECTORY_DEPTH } from '#src/core/library/create-directory.js'
+import { forEachInSlices } from '#src/core/utilities/for-each-in-slices.js'
+
+import { buildEntryTree } from './build-entry-tree.js'
 import { readCentralDirectory } from './central-directory.js'
+import { decodeRecordNames } from './decode-record-names.js'
 import { describeSkippedEntries } from './describe-skipped-entries.js'
 
 const SUPPORTED_METHODS = [0, 8]
 const METHOD_NAMES = { 1: 'Shrink', 6: 'Implode', 9: 'Deflate64', 12: 'bzip2', 14: 'LZMA', 93: 'Zstandard', 95: 'XZ', 98: 'PPMd' }
 const ABSOLUTE_PATH_PATTERN = /^([/\\]|[a-z]:[/\\])/i
-const NON_ASCII_PATTERN = /[\x80-\xff]/
-
-async function decodeNames (conversionWorker, records) {
-  const names = records.map(record => record.rawName)
-  for (const isUtf8 of [true, false]) {
-    const indexes = [...names.keys()].filter(index => records[index].isUtf8 === isUtf8 && NON_ASCII_PATTERN.test(records[index].rawName))
-    if (indexes.length === 0) continue
-    const decodedNames = await conversionWorker.run('decodeEntryNames', { rawNames: indexes.map(index => names[index]), isUtf8 })
-    indexes.forEach((recordIndex, nameIndex) => { names[recordIndex] = decodedNames[nameIndex] })
-  }
-  return names
-}
 
 function getSkipReason ({ isSymbolicLink, method }, { name, segments, isDirectory }) {
   if (ABSOLUTE_PATH_PATTERN.test(name) || segments.includes('..')) return 'unsafe'
   if (isSymbolicLink) return 'link'
+  // The directory that is named after the archive takes one level.
+  if (segments.length - (isDirectory ? 0 : 1) >= MAX_DIRECTORY_DEPTH) return 'depth'
   return isDirectory || SUPPORTED_METHODS.includes(method) ? null : 'method'
 }
 
@@ -33,7 +28,6 @@ function toEntry (record, name, index) {
     index,
     path: skipReason === 'unsafe' ? name : segments.join('/'),
     isDirectory,
-    isEncrypted: record.isEncrypted,
     sizeBytes: record.sizeBytes,
     modifiedAt: record.modifiedAt,
     skipReason,
@@ -47,23 +41,24 @@ function isIgnored ({ path, isDirectory }) {
 }
 
 /**
- * Returns { entries, fileCount, sizeBytes, skippedPhrases, isEncrypted }; the totals cover the files that will be extracted.
- * An entry's skipReason is null, 'unsafe', 'link' or 'method'.
+ * Returns { entries, skippedPhrases }, and { files, tree, depth, sizeBytes, isEncrypted } for what will be extracted.
+ * An entry's skipReason is null, 'unsafe', 'link', 'depth' or 'method'.
  */
 export async function readArchive (library, { file }) {
   const records = await readCentralDirectory(library.fileSystem, { path: library.paths.getFilePath(file), sizeBytes: file.sizeBytes })
-  const names = await decodeNames(library.platform.conversionWorker, records)
-  const entries = records.map((record, index) => toEntry(record, names[index], index)).filter(entry => !isIgnored(entry))
-  const fileEntries = getExtractedFiles(entries)
-  return {
-    entries,
-    fileCount: fileEntries.length,
-    sizeBytes: fileEntries.reduce((sum, entry) => sum + entry.sizeBytes, 0),
-    skippedPhrases: describeSkippedEntries(entries),
-    isEncrypted: fileEntries.some(entry => entry.isEncrypted)
-  }
-}
+  const decodedNames = await decodeRecordNames(library.platform.conversionWorker, records)
 
-export function getExtractedFiles (entries) {
-  return entries.filter(entry => !entry.skipReason && !entry.isDirectory)
+  const archive = { entries: [], files: [], sizeBytes: 0, isEncrypted: false }
+  const skippedEntries = []
+  await forEachInSlices(records, (record, index) => {
+    const entry = toEntry(record, decodedNames.get(index) ?? record.rawName, index)
+    if (isIgnored(entry)) return
+    archive.entries.push(entry)
+    if (entry.skipReason) skippedEntries.push(entry)
+    if (entry.skipReason || entry.isDirectory) return
+    archive.files.push(entry)
+    archive.sizeBytes += entry.sizeBytes
+    archive.isEncrypted ||= record.isEncrypted
+  })
+  return { ...archive, ...await buildEntryTree(archive.entries), skippedPhrases: describeSkippedEntries(skippedEntries) }
 }

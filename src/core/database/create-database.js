@@ -4,7 +4,7 @@ import { AppError } from '#src/core/errors.js'
 
 const ERROR_CODES = [
   [/database or disk is full/, 'DISK_FULL'],
-  [/malformed|file is not a database/, 'DATABASE_CORRUPT']
+  [/disk image is malformed|malformed database schema|file is not a database|fts5: corrupt/, 'DATABASE_CORRUPT']
 ]
 
 export function createDatabase (connection, { onCorruption }) {

@@ -6,6 +6,10 @@ const PRAGMAS = [
   // The share targets and file providers are other processes on the same database.
   'busy_timeout = 5000',
   'journal_mode = WAL',
+  // The default differs by system. executeDurableBatch raises it where bytes depend on a commit.
+  'synchronous = NORMAL',
+  // 16 MB. With the default 2 MB, a bulk change writes the same index pages to the log many times.
+  'cache_size = -16000',
   'foreign_keys = ON',
   // Overwrites deleted rows, such as the indexed text of a file that moves to the vault.
   'secure_delete = ON'
@@ -24,12 +28,16 @@ async function connect ({ database, platform }) {
   await migrateDatabase(database)
 }
 
-async function connectIfIntact (library) {
+/** Returns whether the database is intact. A damaged one stays open, so that rows can be salvaged. */
+export async function connectIfIntact (library) {
+  const { database, fileSystem, paths } = library
   try {
     await connect(library)
-    if (!await library.fileSystem.exists(getMarkerPath(library.paths))) return true
-    const [result] = await library.database.query('PRAGMA quick_check(1)')
-    return result.quick_check === 'ok'
+    if (!await fileSystem.exists(getMarkerPath(paths))) return true
+    // quick_check would pass an index that disagrees with its table, and the same query would fail after every launch.
+    const [{ integrity_check: result }] = await database.query('PRAGMA integrity_check(1)')
+    if (result === 'ok') await fileSystem.remove(getMarkerPath(paths))
+    return result === 'ok'
   } catch (error) {
     if (error.code !== 'DATABASE_CORRUPT') throw error
     return false
@@ -37,7 +45,7 @@ async function connectIfIntact (library) {
 }
 
 // The damaged file still holds names, vault names among them, so it is kept in the protected directory.
-async function setDatabaseAside ({ fileSystem, paths, platform, getTime }) {
+async function archiveDamagedDatabase ({ fileSystem, paths, platform, getTime }) {
   await platform.database.close()
   const outputDirectory = `${paths.getFilesDirectory({ isVault: true })}/damaged-databases/${getTime()}`
   await fileSystem.makeDirectory(outputDirectory)
@@ -47,10 +55,8 @@ async function setDatabaseAside ({ fileSystem, paths, platform, getTime }) {
   }
 }
 
-export async function openDatabase (library) {
-  if (!await connectIfIntact(library)) {
-    await setDatabaseAside(library)
-    await connect(library)
-  }
+export async function replaceDatabase (library) {
+  await archiveDamagedDatabase(library)
+  await connect(library)
   await library.fileSystem.remove(getMarkerPath(library.paths))
 }

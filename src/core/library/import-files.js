@@ -1,13 +1,15 @@
 // The one path by which the app adds files: pickers, extraction, compression and copies.
 
+import { executeDurableBatch } from '#src/core/database/execute-durable-batch.js'
 import { AppError } from '#src/core/errors.js'
-import { correctPhotoExtension } from '#src/core/formats/detect-format.js'
+import { correctPhotoExtension, detectFormat } from '#src/core/formats/detect-format.js'
 import { createId } from '#src/core/utilities/create-id.js'
 
 import { requireDirectory } from './get-items.js'
-import { buildPendingImportsInsert } from './item-statements.js'
-import { getPendingRelativePath } from './paths.js'
-import { buildPendingImportsDelete, completePendingImports, getDestinationRelativePath, IMPORT_BATCH_SIZE } from './pending-imports.js'
+import { IMPORT_BATCH_SIZE, insertImportedFiles } from './insert-imported-files.js'
+import { buildPendingImportsDelete, buildPendingImportsInsert } from './item-statements.js'
+import { sanitizeName } from './names.js'
+import { getStoredRelativePath } from './paths.js'
 import { withStagingDirectory } from './staging.js'
 
 // A batch is committed once it holds this much, so that large files appear one by one.
@@ -31,16 +33,20 @@ async function stageSource (library, { source, stagingDirectory, target, importe
         userMessage: 'This document is a folder of files. Compress it in Files, then import the zip.'
       })
     }
+    const name = sanitizeName(importedFrom === 'photos' ? await correctPhotoExtension(fileSystem, { name: source.name, path: stagedPath }) : source.name)
+    const createdAt = library.getTime()
     return {
+      ...await detectFormat(fileSystem, { name, path: stagedPath }),
       id,
+      name,
       stagedPath,
       sizeBytes,
+      createdAt,
+      modifiedAt: source.modifiedAt ?? createdAt,
       importedFrom: source.importedFrom ?? importedFrom,
-      name: importedFrom === 'photos' ? await correctPhotoExtension(fileSystem, { name: source.name, path: stagedPath }) : source.name,
-      relativePath: getPendingRelativePath({ id, isVault: target.isVault }),
-      targetDirectoryId: source.directoryId ?? target.id,
-      createdAt: library.getTime(),
-      modifiedAt: source.modifiedAt ?? null
+      isVault: target.isVault,
+      relativePath: getStoredRelativePath({ id, name, isVault: target.isVault }),
+      targetDirectoryId: source.directoryId ?? target.id
     }
   } catch (error) {
     await fileSystem.remove(stagedPath)
@@ -52,8 +58,7 @@ async function stageSource (library, { source, stagingDirectory, target, importe
 async function discardStagedFiles ({ database, fileSystem, paths }, stagedFiles) {
   for (const stagedFile of stagedFiles) {
     await fileSystem.remove(stagedFile.stagedPath)
-    await fileSystem.remove(paths.resolvePath(stagedFile.relativePath))
-    await fileSystem.remove(paths.resolvePath(getDestinationRelativePath(stagedFile)))
+    await fileSystem.remove(paths.getFilePath(stagedFile))
   }
   await Promise.allSettled([database.executeBatch([buildPendingImportsDelete(stagedFiles)])])
 }
@@ -62,11 +67,12 @@ async function discardStagedFiles ({ database, fileSystem, paths }, stagedFiles)
 function commitStagedFiles (library, stagedFiles) {
   return library.runExclusive(async () => {
     try {
-      await library.database.executeBatch([buildPendingImportsInsert(stagedFiles)])
-      for (const { stagedPath, relativePath } of stagedFiles) {
-        await library.fileSystem.moveFile(stagedPath, library.paths.resolvePath(relativePath))
-      }
-      return await completePendingImports(library, stagedFiles)
+      await executeDurableBatch(library.database, [buildPendingImportsInsert(stagedFiles)])
+      const moves = stagedFiles.map(stagedFile => library.fileSystem.moveFile(stagedFile.stagedPath, library.paths.getFilePath(stagedFile)))
+      // Every move ends before a failed one is thrown, or it could outlast the clean-up.
+      await Promise.allSettled(moves)
+      await Promise.all(moves)
+      await insertImportedFiles(library, stagedFiles)
     } catch (error) {
       await discardStagedFiles(library, stagedFiles)
       throw error
@@ -85,13 +91,16 @@ export async function importFiles (library, { sources, targetDirectoryId, import
   const fileIds = []
   const failures = []
   let batch = []
+  let batchBytes = 0
 
   async function commitBatch () {
     const stagedFiles = batch
     batch = []
+    batchBytes = 0
     if (stagedFiles.length === 0) return
     try {
-      fileIds.push(...await commitStagedFiles(library, stagedFiles))
+      await commitStagedFiles(library, stagedFiles)
+      fileIds.push(...stagedFiles.map(({ id }) => id))
       library.events.emit('itemsChanged')
     } catch (error) {
       failures.push(...stagedFiles.map(stagedFile => toFailure(stagedFile, error)))
@@ -105,12 +114,13 @@ export async function importFiles (library, { sources, targetDirectoryId, import
       if (signal?.aborted) break
       try {
         const stagedFile = await stageSource(library, { source, stagingDirectory, target, importedFrom })
-        if (!signal?.aborted) batch.push(stagedFile)
+        if (signal?.aborted) break
+        batch.push(stagedFile)
+        batchBytes += stagedFile.sizeBytes
       } catch (error) {
         failures.push(toFailure(source, error))
       }
       completedBytes += source.sizeBytes ?? 0
-      const batchBytes = batch.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0)
       if (batch.length >= IMPORT_BATCH_SIZE || batchBytes >= IMPORT_BATCH_BYTES) await commitBatch()
     }
     await commitBatch()
@@ -120,7 +130,7 @@ export async function importFiles (library, { sources, targetDirectoryId, import
     await withStagingDirectory(library, target, stageSources)
   } catch (error) {
     if (error.code !== 'DISK_FULL') throw error
-    failures.push(...sources.map(source => toFailure(source, error)))
+    for (const source of sources) failures.push(toFailure(source, error))
   }
   return { fileIds, failures, isCancelled: signal?.aborted ?? false }
 }

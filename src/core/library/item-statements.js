@@ -32,14 +32,14 @@ export function getFormatColumns ({ format, mimeType, typeGroup }) {
   return { format, mime_type: mimeType, type_group: typeGroup }
 }
 
-export function buildDirectoryInsert ({ id, parentId, name, isVault, createdAt }) {
-  return buildInsert('directories', [{
+export function buildDirectoriesInsert (directories) {
+  return buildInsert('directories', directories.map(({ id, parentId, name, isVault, createdAt }) => ({
     id,
     parent_id: parentId,
     ...getNameColumns({ kind: 'directory', name }),
     is_vault: Number(isVault),
     created_at: createdAt
-  }])
+  })))
 }
 
 export function buildFilesInsert (files) {
@@ -67,4 +67,11 @@ export function buildPendingImportsInsert (pendingImports) {
     created_at: pendingImport.createdAt,
     modified_at: pendingImport.modifiedAt
   })))
+}
+
+export function buildPendingImportsDelete (pendingImports) {
+  return {
+    sql: 'DELETE FROM pending_imports WHERE id IN (SELECT value FROM json_each(?))',
+    params: [JSON.stringify(pendingImports.map(({ id }) => id))]
+  }
 }

@@ -1,5 +1,6 @@
 // Moves files and directories, also into and out of the vault. The rows move in one transaction.
 
+import { executeDurableBatch } from '#src/core/database/execute-durable-batch.js'
 import { splitIntoBatches } from '#src/core/utilities/split-into-batches.js'
 
 import { createDepthError, MAX_DIRECTORY_DEPTH } from './create-directory.js'
@@ -8,11 +9,11 @@ import { buildUpdate, getNameColumns } from './item-statements.js'
 import { completePendingRelocations } from './pending-relocations.js'
 import { readSelectedItems } from './read-selection.js'
 import { createNameResolver } from './resolve-name-conflicts.js'
-import { querySelection, withSelection } from './selection-sql.js'
+import { listSelectedFileIds, withSelection } from './selection-sql.js'
 import { ROOT_DIRECTORY_ID } from './system-directories.js'
 
 // Bounds the names that one task resolves on the JavaScript thread.
-const MOVE_BATCH_SIZE = 200
+const MOVE_BATCH_SIZE = 100
 
 async function getSubtreeHeight ({ database }, directoryId) {
   const [{ height }] = await database.query(
@@ -85,12 +86,10 @@ async function moveRows (library, { selection, targetDirectoryId }) {
   }
 
   const crossingSelection = toSelection(items.filter(item => item.isVault !== target.isVault))
-  const crossingRows = await querySelection(library.database, crossingSelection, 'SELECT id FROM selected_files')
-  await library.database.executeBatch([
-    ...buildBoundaryStatements(crossingSelection, target),
-    ...await buildParentUpdates(library, items, target)
-  ])
-  if (target.isVault && crossingRows.length > 0) library.events.emit('filesMovedToVault', { fileIds: crossingRows.map(row => row.id) })
+  const crossingFileIds = await listSelectedFileIds(library.database, crossingSelection)
+  const parentUpdates = await buildParentUpdates(library, items, target)
+  await executeDurableBatch(library.database, [...buildBoundaryStatements(crossingSelection, target), ...parentUpdates])
+  if (target.isVault && crossingFileIds.length > 0) library.events.emit('filesMovedToVault', { fileIds: crossingFileIds })
   return failures
 }
 

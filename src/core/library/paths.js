@@ -9,10 +9,6 @@ export function isVaultPath (relativePath) {
   return relativePath.startsWith(VAULT_PREFIX)
 }
 
-export function getPendingRelativePath ({ id, isVault }) {
-  return `${isVault ? VAULT_PREFIX : ''}pending-imports/${id}`
-}
-
 /** The native viewers only ever see this ASCII name. */
 export function getStoredRelativePath ({ id, name, isVault }) {
   const extension = getExtension(name)

@@ -4,6 +4,7 @@ import { removeDerivedFiles } from './derived-files.js'
 import { drainJournal } from './drain-journal.js'
 import { isVaultPath } from './paths.js'
 
+/** The caller holds the library lock. */
 export function completePendingDeletions (library, { onProgress } = {}) {
   return drainJournal(library.database, {
     tableName: 'pending_deletions',
@@ -11,7 +12,7 @@ export function completePendingDeletions (library, { onProgress } = {}) {
       await library.fileSystem.remove(library.paths.resolvePath(row.relative_path))
       await removeDerivedFiles(library, { id: row.file_id, isVault: isVaultPath(row.relative_path) })
     },
-    finishBatch: () => library.platform.imageCache.clear(),
+    finishJournal: () => library.platform.imageCache.clear(),
     onProgress
   })
 }

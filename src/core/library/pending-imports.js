@@ -1,106 +1,71 @@
-// The second half of the import path, shared by the app and the native share targets:
-// a pending_imports row and its bytes become a file. Every step can be repeated after a crash.
+// Turns the pending_imports rows of share targets, interrupted imports and recovery into files.
+// Every step can be repeated after a crash.
 
 import { detectFormat } from '#src/core/formats/detect-format.js'
-import { splitIntoBatches } from '#src/core/utilities/split-into-batches.js'
 
-import { findDirectory } from './get-items.js'
-import { buildFilesInsert } from './item-statements.js'
+import { IMPORT_BATCH_SIZE, insertImportedFiles } from './insert-imported-files.js'
+import { buildPendingImportsDelete } from './item-statements.js'
 import { sanitizeName } from './names.js'
 import { getStoredRelativePath, isVaultPath } from './paths.js'
-import { resolveNameConflicts } from './resolve-name-conflicts.js'
-import { INBOX_DIRECTORY_ID, ROOT_DIRECTORY_ID, VAULT_DIRECTORY_ID } from './system-directories.js'
 
-export const IMPORT_BATCH_SIZE = 50
-
-function toPendingImport (row) {
-  return {
-    id: row.id,
-    relativePath: row.relative_path,
-    targetDirectoryId: row.target_directory_id,
-    name: row.display_name,
-    importedFrom: row.imported_from,
-    shouldOpen: row.should_open === 1,
-    createdAt: row.created_at,
-    modifiedAt: row.modified_at
-  }
-}
-
-export function getDestinationRelativePath ({ id, name, relativePath }) {
-  return getStoredRelativePath({ id, name: sanitizeName(name), isVault: isVaultPath(relativePath) })
-}
-
-export function buildPendingImportsDelete (pendingImports) {
-  return {
-    sql: 'DELETE FROM pending_imports WHERE id IN (SELECT value FROM json_each(?))',
-    params: [JSON.stringify(pendingImports.map(({ id }) => id))]
-  }
-}
-
-// The target may have been deleted, or have crossed the vault boundary, since the row was written.
-async function resolveTargetDirectoryId (library, { targetDirectoryId, isVault }) {
-  const target = await findDirectory(library, { directoryId: targetDirectoryId })
-  if (target?.isVault === isVault && target.id !== ROOT_DIRECTORY_ID) return target.id
-  return isVault ? VAULT_DIRECTORY_ID : INBOX_DIRECTORY_ID
-}
-
-// Returns the file without its directory, or null when the bytes are at neither path.
-async function storeBytes ({ fileSystem, paths }, pendingImport) {
-  const relativePath = getDestinationRelativePath(pendingImport)
+// Returns the file for insertImportedFiles, or null when the bytes are at neither the row's path nor the stored one.
+async function storeBytes ({ fileSystem, paths }, row) {
+  const name = sanitizeName(row.display_name)
+  const isVault = isVaultPath(row.relative_path)
+  const relativePath = getStoredRelativePath({ id: row.id, name, isVault })
   const path = paths.resolvePath(relativePath)
-  const pendingPath = paths.resolvePath(pendingImport.relativePath)
   if (!await fileSystem.exists(path)) {
+    const pendingPath = paths.resolvePath(row.relative_path)
     if (!await fileSystem.exists(pendingPath)) return null
     await fileSystem.moveFile(pendingPath, path)
   }
-  const name = sanitizeName(pendingImport.name)
-  const { sizeBytes } = await fileSystem.stat(path)
   return {
-    ...pendingImport,
     ...await detectFormat(fileSystem, { name, path }),
-    kind: 'file',
+    id: row.id,
     name,
+    isVault,
     relativePath,
-    sizeBytes,
-    isVault: isVaultPath(relativePath),
-    modifiedAt: pendingImport.modifiedAt ?? pendingImport.createdAt
+    sizeBytes: (await fileSystem.stat(path)).sizeBytes,
+    targetDirectoryId: row.target_directory_id,
+    importedFrom: row.imported_from,
+    shouldOpen: row.should_open === 1,
+    createdAt: row.created_at,
+    modifiedAt: row.modified_at ?? row.created_at
   }
 }
 
-/** Returns the ids of the new files. The caller holds the library lock. */
-export async function completePendingImports (library, pendingImports) {
-  const filesByDirectoryId = new Map()
-  for (const pendingImport of pendingImports) {
-    const file = await storeBytes(library, pendingImport)
-    if (!file) continue
-    const directoryId = await resolveTargetDirectoryId(library, file)
-    filesByDirectoryId.set(directoryId, [...filesByDirectoryId.get(directoryId) ?? [], file])
+// Returns { files, errors }. A row whose bytes are missing is dropped; one that fails stays.
+async function importRows (library, rows) {
+  const results = await Promise.allSettled(rows.map(row => storeBytes(library, row)))
+  const files = results.map(({ value }) => value).filter(Boolean)
+  const missingRows = rows.filter((_, index) => results[index].value === null)
+  if (missingRows.length > 0) await library.database.executeBatch([buildPendingImportsDelete(missingRows)])
+  if (files.length > 0) {
+    await insertImportedFiles(library, files)
+    library.events.emit('itemsChanged')
   }
-
-  const namedFiles = []
-  for (const [directoryId, files] of filesByDirectoryId) {
-    const names = await resolveNameConflicts(library, { directoryId, items: files })
-    namedFiles.push(...files.map((file, index) => ({ ...file, directoryId, name: names[index] })))
-  }
-  const inserts = namedFiles.length > 0 ? [buildFilesInsert(namedFiles)] : []
-  await library.database.executeBatch([...inserts, buildPendingImportsDelete(pendingImports)])
-  return namedFiles.map(file => file.id)
+  return { files, errors: results.filter(({ status }) => status === 'rejected').map(({ reason }) => reason) }
 }
 
 /**
- * Completes what share targets and interrupted imports have left. Returns { fileIds, openFileId }, the latter
- * for "Open in Sheaf". Launch recovery runs before there is a screen, so it leaves those rows for the next call.
+ * Returns { openFileId } for "Open in Sheaf". Launch recovery runs before there is a screen, so it leaves those rows
+ * for the next call. A file that cannot be read does not stop the others: its error is thrown at the end.
  */
 export function processPendingImports (library, { skipsOpenRequests = false } = {}) {
+  const readRowsAfter = rowId => library.database.query(
+    `SELECT rowid, * FROM pending_imports WHERE rowid > ? ${skipsOpenRequests ? 'AND should_open = 0' : ''} ORDER BY rowid LIMIT ?`,
+    [rowId, IMPORT_BATCH_SIZE]
+  )
+
   return library.runExclusive(async () => {
-    const rows = await library.database.query('SELECT * FROM pending_imports ORDER BY rowid')
-    const pendingImports = rows.map(toPendingImport).filter(({ shouldOpen }) => !(skipsOpenRequests && shouldOpen))
-    const fileIds = []
-    for (const batch of splitIntoBatches(pendingImports, IMPORT_BATCH_SIZE)) {
-      fileIds.push(...await completePendingImports(library, batch))
-      library.events.emit('itemsChanged')
+    let openFileId = null
+    let firstError = null
+    for (let rows = await readRowsAfter(0); rows.length > 0; rows = await readRowsAfter(rows.at(-1).rowid)) {
+      const { files, errors } = await importRows(library, rows)
+      openFileId = files.findLast(file => file.shouldOpen)?.id ?? openFileId
+      firstError ??= errors[0]
     }
-    const openRequest = pendingImports.findLast(({ id, shouldOpen }) => shouldOpen && fileIds.includes(id))
-    return { fileIds, openFileId: openRequest?.id ?? null }
+    if (firstError) throw firstError
+    return { openFileId }
   })
 }

@@ -27,11 +27,15 @@ async function eraseTraces ({ database, fileSystem, paths, platform }) {
 
 /** The caller holds the library lock. */
 export function completePendingRelocations (library, { onProgress } = {}) {
+  let hasFileEnteredVault = false
   return drainJournal(library.database, {
     tableName: 'pending_relocations',
-    processRow: row => relocateBytes(library, row),
-    async finishBatch (rows) {
-      if (rows.some(row => !isVaultPath(row.source_relative_path))) await eraseTraces(library)
+    processRow (row) {
+      hasFileEnteredVault ||= isVaultPath(row.destination_relative_path)
+      return relocateBytes(library, row)
+    },
+    async finishJournal () {
+      if (hasFileEnteredVault) await eraseTraces(library)
     },
     onProgress
   })

@@ -1,11 +1,12 @@
 // Loads the items of a selection ({ fileIds, directoryIds }) for an operation.
 
 import { AppError } from '#src/core/errors.js'
+import { forEachInSlices } from '#src/core/utilities/for-each-in-slices.js'
 import { splitIntoBatches } from '#src/core/utilities/split-into-batches.js'
 
 import { assertAccessible, getFiles } from './get-items.js'
 import { toDirectory } from './records.js'
-import { querySelection } from './selection-sql.js'
+import { listSelectedFileIds, querySelection } from './selection-sql.js'
 
 // Bounds the rows that one task converts on the JavaScript thread.
 const READ_BATCH_SIZE = 500
@@ -17,11 +18,15 @@ async function readFiles (library, fileIds) {
 }
 
 export async function readSelectedDirectories (library, { directoryIds = [] }) {
-  const rows = await library.database.query(
-    'SELECT * FROM directories WHERE id IN (SELECT value FROM json_each(?)) ORDER BY sort_key',
-    [JSON.stringify(directoryIds)]
-  )
-  return rows.map(row => assertAccessible(library, toDirectory(row)))
+  const directories = []
+  for (const batch of splitIntoBatches(directoryIds, READ_BATCH_SIZE)) {
+    const rows = await library.database.query(
+      'SELECT * FROM directories WHERE id IN (SELECT value FROM json_each(?)) ORDER BY sort_key',
+      [JSON.stringify(batch)]
+    )
+    directories.push(...rows.map(row => assertAccessible(library, toDirectory(row))))
+  }
+  return directories
 }
 
 /** The selected items themselves, without their descendants. */
@@ -38,13 +43,15 @@ export async function assertSelectionAccessible (library, selection) {
 
 /** The selection with all of its descendants, as { files, directories: [{ ...directory, files, directories }] }. */
 export async function readSelectionTree (library, selection) {
-  const directoryRows = await querySelection(library.database, selection, 'SELECT * FROM directories WHERE id IN selected_directories ORDER BY sort_key')
-  const fileRows = await querySelection(library.database, selection, 'SELECT id FROM files WHERE id IN selected_files ORDER BY sort_key')
+  const [{ ids }] = await querySelection(library.database, selection, 'SELECT json_group_array(id) AS ids FROM selected_directories')
+  const directories = await readSelectedDirectories(library, { directoryIds: JSON.parse(ids) })
+  const files = await readFiles(library, await listSelectedFileIds(library.database, selection))
 
   const root = { files: [], directories: [] }
-  const nodesById = new Map(directoryRows.map(row => [row.id, { ...assertAccessible(library, toDirectory(row)), files: [], directories: [] }]))
+  const nodesById = new Map()
   const getParentNode = parentId => nodesById.get(parentId) ?? root
-  for (const node of nodesById.values()) getParentNode(node.parentId).directories.push(node)
-  for (const file of await readFiles(library, fileRows.map(row => row.id))) getParentNode(file.directoryId).files.push(file)
+  await forEachInSlices(directories, directory => nodesById.set(directory.id, { ...directory, files: [], directories: [] }))
+  await forEachInSlices(directories, ({ id, parentId }) => getParentNode(parentId).directories.push(nodesById.get(id)))
+  await forEachInSlices(files, file => getParentNode(file.directoryId).files.push(file))
   return root
 }

@@ -1,5 +1,7 @@
-// Brings stored files that no row names back into the library, in a directory named "Recovered".
+// Brings stored files that no row names back into the library: under their salvaged name and directory
+// where there is one, and otherwise in a directory named "Recovered".
 
+import { executeDurableBatch } from '#src/core/database/execute-durable-batch.js'
 import { splitIntoBatches } from '#src/core/utilities/split-into-batches.js'
 
 import { createDirectory } from './create-directory.js'
@@ -29,20 +31,26 @@ async function filterOrphans ({ database }, entries) {
 }
 
 /** Writes a pending import for each orphan among `entries`, the listing of one directory of the store. */
-export async function recoverOrphans (library, { entries, isVault }) {
+export async function recoverOrphans (library, { entries, isVault, findSalvagedFile }) {
+  let recoveredDirectoryId
   for (const batch of splitIntoBatches(entries.filter(entry => !entry.isDirectory), RECOVERY_BATCH_SIZE)) {
     const orphans = await filterOrphans(library, batch)
     if (orphans.length === 0) continue
-    const targetDirectoryId = await getRecoveredDirectoryId(library, { isVault })
-    const pendingImports = orphans.map(({ name, path, modifiedAt }) => ({
-      id: splitExtension(name).stem,
-      relativePath: path.slice(library.paths.storeDirectory.length + 1),
-      targetDirectoryId,
-      name,
-      importedFrom: 'recovery',
-      createdAt: library.getTime(),
-      modifiedAt
-    }))
-    await library.database.executeBatch([buildPendingImportsInsert(pendingImports)])
+    const pendingImports = []
+    for (const entry of orphans) {
+      const id = splitExtension(entry.name).stem
+      const salvagedFile = findSalvagedFile?.(id)
+      if (!salvagedFile?.directoryId) recoveredDirectoryId ??= await getRecoveredDirectoryId(library, { isVault })
+      pendingImports.push({
+        id,
+        relativePath: entry.path.slice(library.paths.storeDirectory.length + 1),
+        targetDirectoryId: salvagedFile?.directoryId ?? recoveredDirectoryId,
+        name: salvagedFile?.name ?? entry.name,
+        importedFrom: 'recovery',
+        createdAt: salvagedFile?.createdAt ?? library.getTime(),
+        modifiedAt: salvagedFile?.modifiedAt ?? entry.modifiedAt
+      })
+    }
+    await library.runExclusive(() => executeDurableBatch(library.database, [buildPendingImportsInsert(pendingImports)]))
   }
 }

@@ -21,3 +21,9 @@ export function querySelection (database, selection, selectSql, selectParams) {
   const { sql, params } = withSelection(selection, selectSql, selectParams)
   return database.query(sql, params)
 }
+
+/** In name order. The ids arrive as one JSON value, because the JavaScript thread would build an object for each row. */
+export async function listSelectedFileIds (database, selection) {
+  const [{ ids }] = await querySelection(database, selection, 'SELECT json_group_array(id ORDER BY sort_key) AS ids FROM files WHERE id IN selected_files')
+  return JSON.parse(ids)
+}

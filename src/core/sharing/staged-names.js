@@ -15,12 +15,15 @@ function buildName (name, suffix) {
   return characters.join('') + ending
 }
 
-/** Equal names occur in a category or a collection, and when two long names differ only in the part that is cut. */
-export function getStagedNames (names) {
+/**
+ * Returns reserveName(name) for one directory. Equal names occur in a category or a collection,
+ * and when two long names differ only in the part that is cut.
+ */
+export function createStagedNameResolver () {
   const takenKeys = new Set()
   const nextNumbers = new Map()
 
-  return names.map(name => {
+  return function reserveName (name) {
     let stagedName = buildName(name, '')
     const nameKey = getNameKey(stagedName)
     let number = nextNumbers.get(nameKey) ?? 2
@@ -28,5 +31,9 @@ export function getStagedNames (names) {
     nextNumbers.set(nameKey, number)
     takenKeys.add(getNameKey(stagedName))
     return stagedName
-  })
+  }
+}
+
+export function getStagedNames (names) {
+  return names.map(createStagedNameResolver())
 }

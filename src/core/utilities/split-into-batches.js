@@ -1,3 +1,5 @@
+// Splits an array into consecutive arrays of at most batchSize items.
+
 export function splitIntoBatches (items, batchSize) {
   const batches = []
   for (let startIndex = 0; startIndex < items.length; startIndex += batchSize) {

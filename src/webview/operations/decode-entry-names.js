@@ -8,9 +8,10 @@ const DETECTOR_OPTIONS = { compatNames: false, includeEncodings: Object.keys(COD
 
 const toBytes = byteString => Uint8Array.from(byteString, character => character.charCodeAt(0))
 
-/** Each of `rawNames` has one character for each byte. They are detected together, since one name is too little evidence. */
-export async function decodeEntryNames (bytes, { rawNames, isUtf8 }) {
-  // CP437 is the format's default.
-  const encoding = isUtf8 ? 'utf-8' : chardet.detect(toBytes(rawNames.join('\n')), DETECTOR_OPTIONS).encoding ?? 'cp437'
-  return rawNames.map(rawName => codePages.decode(CODE_PAGES_BY_DETECTOR_NAME[encoding], [...toBytes(rawName)]))
+// One name is too little evidence, so they are detected together. CP437 is the format's default.
+const detectEncoding = rawNames => chardet.detect(toBytes(rawNames.join('\n')), DETECTOR_OPTIONS).encoding ?? 'cp437'
+
+/** Each of `rawNames` has one character for each byte. Returns { names, encoding }; the latter serves the archive's next batch. */
+export async function decodeEntryNames (bytes, { rawNames, encoding = detectEncoding(rawNames) }) {
+  return { encoding, names: rawNames.map(rawName => codePages.decode(CODE_PAGES_BY_DETECTOR_NAME[encoding], [...toBytes(rawName)])) }
 }

@@ -1,6 +1,7 @@
 import { deleteItems } from '#src/core/library/delete-items.js'
 import { getFile } from '#src/core/library/get-items.js'
 import { importFiles } from '#src/core/library/import-files.js'
+import { IMPORT_BATCH_SIZE } from '#src/core/library/insert-imported-files.js'
 import { processPendingImports } from '#src/core/library/pending-imports.js'
 import { INBOX_DIRECTORY_ID, ROOT_DIRECTORY_ID } from '#src/core/library/system-directories.js'
 import { createFakeShareTarget } from '#dev/stand-ins/share-target.js'
@@ -100,6 +101,21 @@ describe('processPendingImports', () => {
     jest.spyOn(library.fileSystem, 'readBytes').mockRejectedValueOnce(new Error('EPERM'))
     await processPendingImports(await launchLibrary(library.platform))
     expect(await listNames(library, INBOX_DIRECTORY_ID)).toEqual(['notes'])
+  })
+
+  test('a shared file that cannot be read does not hold back a later one', async () => {
+    await shareFile(library.platform, 'unreadable')
+    await shareFile(library.platform, 'a.txt')
+    jest.spyOn(library.fileSystem, 'readBytes').mockRejectedValue(new Error('EPERM'))
+    await expect(processPendingImports(library)).rejects.toThrow('EPERM')
+    expect(await listNames(library, INBOX_DIRECTORY_ID)).toEqual(['a.txt'])
+  })
+
+  test('imports more shared files than one batch holds', async () => {
+    const files = Array.from({ length: IMPORT_BATCH_SIZE + 1 }, (_, index) => ({ name: `${index}.txt`, bytes: new Uint8Array() }))
+    await createFakeShareTarget(library.platform).shareFiles({ files })
+    await processPendingImports(library)
+    expect(await listNames(library, INBOX_DIRECTORY_ID)).toHaveLength(files.length)
   })
 
   test('imports a shared file once when two calls overlap', async () => {

@@ -5,9 +5,11 @@ import { getFile } from '#src/core/library/get-items.js'
 import { importFiles } from '#src/core/library/import-files.js'
 import { moveItems } from '#src/core/library/move-items.js'
 import { renameItem } from '#src/core/library/rename-item.js'
-import { INBOX_DIRECTORY_ID, ROOT_DIRECTORY_ID } from '#src/core/library/system-directories.js'
+import { INBOX_DIRECTORY_ID, ROOT_DIRECTORY_ID, VAULT_DIRECTORY_ID } from '#src/core/library/system-directories.js'
 import { getSelectionTotals } from '#src/core/library/totals.js'
-import { createTestDirectory, createTestLibrary, createTestSource, importTestFile, listDirectoryItems, listNames, readText } from '#test/support/create-test-library.js'
+import { createTestDirectory, createTestLibrary, createTestSource, importTestFile, listDirectoryItems, listNames, readText, readTree } from '#test/support/create-test-library.js'
+
+const SYNCHRONOUS_FULL = 2
 
 let library, work, file
 beforeEach(async () => {
@@ -90,12 +92,37 @@ describe('copyItems', () => {
     expect((await listDirectoryItems(library, copy.id)).map(item => readText(library, item))).toEqual(['plan'])
   })
 
-  test('leaves nothing when it is cancelled', async () => {
+  // Calls beforeCancel when the directories exist and the file is about to be copied.
+  function copyWorkAndCancel (targetDirectoryId, beforeCancel) {
     const abortController = new AbortController()
-    await copyItems(library, {
-      selection: { directoryIds: [work.id] }, targetDirectoryId: INBOX_DIRECTORY_ID, signal: abortController.signal, onProgress: () => abortController.abort()
+    jest.spyOn(library.fileSystem, 'copyFile').mockImplementationOnce(async () => {
+      await beforeCancel?.()
+      abortController.abort()
     })
+    return copyItems(library, { selection: { directoryIds: [work.id] }, targetDirectoryId, signal: abortController.signal })
+  }
+
+  test('leaves nothing when it is cancelled', async () => {
+    await copyWorkAndCancel(INBOX_DIRECTORY_ID)
     expect(await listNames(library, INBOX_DIRECTORY_ID)).toEqual([])
+  })
+
+  test('leaves nothing in the locked vault when it is cancelled', async () => {
+    await copyWorkAndCancel(VAULT_DIRECTORY_ID)
+    expect(await listNames({ ...library, isVaultUnlocked: true }, VAULT_DIRECTORY_ID)).toEqual([])
+  })
+
+  test.each([
+    ['file', directoryId => importTestFile(library, { name: 'Mine', directoryId }), 'Mine'],
+    ['directory', directoryId => createTestDirectory(library, 'Mine', directoryId), {}]
+  ])('cancellation keeps a %s that the user has put into the unfinished copy', async (kind, addItem, expectedContent) => {
+    for (const name of ['Child', 'Sibling']) await createTestDirectory(library, name, work.id)
+    await copyWorkAndCancel(INBOX_DIRECTORY_ID, async () => {
+      const [copy] = await listDirectoryItems(library, INBOX_DIRECTORY_ID)
+      const [child] = await listDirectoryItems(library, copy.id)
+      await addItem(child.id)
+    })
+    expect(await readTree(library, INBOX_DIRECTORY_ID)).toEqual({ Work: { Child: { Mine: expectedContent } } })
   })
 })
 
@@ -117,6 +144,22 @@ describe('deleteItems', () => {
     await deleteItems(library, { selection: { fileIds: [file.id] } })
     expect(await listNames(library, work.id)).toEqual([])
   })
+})
+
+test.each([
+  ['an import', () => importTestFile(library, { name: 'a.txt' })],
+  ['a vault move', () => moveItems(library, { selection: { fileIds: [file.id] }, targetDirectoryId: VAULT_DIRECTORY_ID })],
+  ['a deletion', () => deleteItems(library, { selection: { fileIds: [file.id] } })]
+])('the journal of %s is committed with synchronous = FULL', async (operationName, runOperation) => {
+  const { database } = library.platform
+  const { executeBatch } = database
+  const journalLevels = []
+  database.executeBatch = async statements => {
+    if (statements.some(({ sql }) => sql.includes('INSERT INTO pending_'))) journalLevels.push(...await database.query('PRAGMA synchronous'))
+    return executeBatch(statements)
+  }
+  await runOperation()
+  expect(journalLevels).toEqual([{ synchronous: SYNCHRONOUS_FULL }])
 })
 
 test('getSelectionTotals counts a file once when its directory is selected too', async () => {
