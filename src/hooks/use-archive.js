@@ -1,3 +1,5 @@
+// Reads a zip file's listing for the archive sheet.
+
 import { useEffect, useState } from 'react'
 
 import { readArchive } from '#src/core/archive/read-archive.js'

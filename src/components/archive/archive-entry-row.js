@@ -2,7 +2,7 @@
 
 import Ban from 'lucide-react-native/icons/ban'
 import Folder from 'lucide-react-native/icons/folder'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Icon } from '#src/components/common/icon.js'
 import { Text } from '#src/components/common/text.js'
@@ -15,6 +15,9 @@ import { useTheme } from '#src/styles/theme.js'
 
 const ENTRY_ROW_HEIGHT = 48
 
+// In points at the default font size. Below it, the size goes under the path.
+const MIN_INLINE_WIDTH = 280
+
 function EntryIcon ({ entry }) {
   const { colors } = useTheme()
   if (entry.skipReason || entry.isDirectory) return <Icon icon={entry.skipReason ? Ban : Folder} size={18} color='textSecondary' />
@@ -24,22 +27,29 @@ function EntryIcon ({ entry }) {
 
 export function ArchiveEntryRow ({ entry }) {
   const nameIndex = entry.path.lastIndexOf('/') + 1
-  const sizeLabel = entry.isDirectory ? '' : formatSize(entry.sizeBytes)
+  const sizeLabel = entry.isDirectory ? null : formatSize(entry.sizeBytes)
+  const detail = entry.skipReason ? 'Skipped' : sizeLabel
+  const { width, fontScale } = useWindowDimensions()
+  const isInline = width / fontScale >= MIN_INLINE_WIDTH
 
   return (
     <View accessible style={styles.row}>
       <EntryIcon entry={entry} />
-      <Text color='textTertiary' numberOfLines={1} ellipsizeMode='head' style={[styles.path, entry.skipReason && styles.skippedPath]}>
-        {entry.path.slice(0, nameIndex)}
-        <Text color={entry.skipReason ? 'textTertiary' : 'text'}>{entry.path.slice(nameIndex)}</Text>
-      </Text>
-      <Text variant='meta'>{entry.skipReason ? 'Skipped' : sizeLabel}</Text>
+      <View style={[styles.labels, isInline && styles.inlineLabels]}>
+        <Text color='textTertiary' numberOfLines={1} ellipsizeMode='head' style={[isInline && styles.inlinePath, entry.skipReason && styles.skippedPath]}>
+          {entry.path.slice(0, nameIndex)}
+          <Text color={entry.skipReason ? 'textTertiary' : 'text'}>{entry.path.slice(nameIndex)}</Text>
+        </Text>
+        {detail && <Text variant='meta'>{detail}</Text>}
+      </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   row: { minHeight: ENTRY_ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.page },
-  path: { flex: 1 },
+  labels: { flex: 1, paddingVertical: spacing.sm },
+  inlineLabels: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  inlinePath: { flex: 1 },
   skippedPath: { textDecorationLine: 'line-through' }
 })

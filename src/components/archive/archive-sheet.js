@@ -1,6 +1,7 @@
 // A zip file's entries, with Extract here and Extract to….
 
 import { FlashList } from '@shopify/flash-list'
+import { useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Banner } from '#src/components/common/banner.js'
@@ -23,6 +24,13 @@ import { useExtraction } from './use-extraction.js'
 
 const SHEET_HEIGHT = 540
 
+// The list lays out all of its data in one task, so it receives the entries a page at a time.
+const ENTRY_PAGE_SIZE = 1000
+
+function describeArchive (file, archive) {
+  return archive?.files.length > 0 ? `${formatCount(archive.files.length, 'file')} · ${formatSize(archive.sizeBytes)} unpacked` : formatSize(file.sizeBytes)
+}
+
 export function ArchiveSheet ({ file, isOpen, onClose }) {
   const { archive, error } = useArchive(file)
   const { openInOtherApp } = useItemActions()
@@ -36,7 +44,7 @@ export function ArchiveSheet ({ file, isOpen, onClose }) {
 
   function renderFooter () {
     if (!archive || archive.entries.length === 0) return null
-    if (archive.entries.every(entry => entry.skipReason)) return <Button label='Open in…' variant='secondary' onPress={() => openInOtherApp(file)} />
+    if (archive.files.length === 0 && archive.tree.directories.length === 0) return <Button label='Open in…' variant='secondary' onPress={() => openInOtherApp(file)} />
     return <ExtractionControls extraction={extraction} onExtractHere={() => extraction.extractTo(file.directoryId)} onExtractTo={extractToPickedDirectory} />
   }
 
@@ -45,7 +53,7 @@ export function ArchiveSheet ({ file, isOpen, onClose }) {
       isOpen={isOpen}
       onClose={onClose}
       title={file.name}
-      subtitle={archive ? `${formatCount(archive.fileCount, 'file')} · ${formatSize(archive.sizeBytes)} unpacked` : formatSize(file.sizeBytes)}
+      subtitle={describeArchive(file, archive)}
       leading={<TypeTile file={file} size={sizes.thumbnail} />}
       footer={renderFooter()}
       isScrollable={false}
@@ -62,15 +70,21 @@ function ArchiveEntries ({ archive, error, onOpenInOtherApp }) {
   }
   if (!archive) return <SkeletonRows />
   if (archive.entries.length === 0) return <EmptyState drawing='directory' title='Empty archive' message='There is nothing to extract.' />
+  return <EntryList archive={archive} />
+}
 
+function EntryList ({ archive }) {
+  const [listedCount, setListedCount] = useState(ENTRY_PAGE_SIZE)
+  const listedEntries = useMemo(() => archive.entries.slice(0, listedCount), [archive, listedCount])
   const warnings = archive.skippedPhrases.map(phrase => (
     <Banner key={phrase} tone='warning' message={`${phrase} will be skipped`} style={styles.warning} />
   ))
   return (
     <FlashList
-      data={archive.entries}
+      data={listedEntries}
       keyExtractor={entry => String(entry.index)}
       renderItem={({ item }) => <ArchiveEntryRow entry={item} />}
+      onEndReached={() => setListedCount(listedEntries.length + ENTRY_PAGE_SIZE)}
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={<View>{warnings}</View>}
     />

@@ -9,7 +9,7 @@ import { assertSpaceToExtract } from '#src/core/archive/extract-archive.js'
 import { getUserMessage } from '#src/core/errors.js'
 import { useLibrary } from '#src/hooks/use-library.js'
 import { extractArchiveFile } from '#src/store/archive/operations.js'
-import { cancelJob, selectJobs } from '#src/store/jobs.js'
+import { cancelJob, inlineJobAttached, inlineJobDetached, selectJob } from '#src/store/jobs.js'
 import { showErrorToast } from '#src/store/toasts.js'
 
 function getSuccessMessage (directory, { skippedPhrases }) {
@@ -22,15 +22,19 @@ export function useExtraction ({ file, archive, onComplete }) {
   const { promptText } = useOverlays()
   const reportOperation = useReportOperation()
   const jobId = `extract-${file.id}`
-  const job = useSelector(state => selectJobs(state).find(({ id }) => id === jobId))
+  const job = useSelector(state => selectJob(state, jobId))
   const [errorMessage, setErrorMessage] = useState(null)
 
-  // The job goes on when the sheet is closed, and then reports through toasts alone.
+  // The job goes on when the sheet is closed. The shell then shows its progress, and toasts its result.
   const isMountedRef = useRef(false)
   useEffect(() => {
     isMountedRef.current = true
-    return () => { isMountedRef.current = false }
-  }, [])
+    dispatch(inlineJobAttached(jobId))
+    return () => {
+      isMountedRef.current = false
+      dispatch(inlineJobDetached(jobId))
+    }
+  }, [dispatch, jobId])
 
   const startJob = options => dispatch(extractArchiveFile({ jobId, file, archive, ...options }))
 
