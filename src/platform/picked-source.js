@@ -8,6 +8,12 @@ export function createPickedSource ({ uri, name, sizeBytes }) {
   const source = { name: name ?? '', sizeBytes: sizeBytes ?? undefined }
   if (!uri.startsWith('file://')) return { ...source, writeTo: path => fileSystem.copyFile(uri, path) }
 
-  const temporaryPath = decodeURIComponent(uri.slice('file://'.length))
-  return { ...source, writeTo: path => fileSystem.moveFile(temporaryPath, path), release: () => fileSystem.remove(temporaryPath) }
+  // For a package, such as an .rtfd, iOS reports no name and a URI that ends with a slash.
+  const temporaryPath = decodeURIComponent(uri.slice('file://'.length)).replace(/\/$/, '')
+  return {
+    ...source,
+    name: name ?? temporaryPath.split('/').at(-1),
+    writeTo: path => fileSystem.moveFile(temporaryPath, path),
+    release: () => fileSystem.remove(temporaryPath)
+  }
 }
