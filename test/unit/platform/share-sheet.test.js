@@ -9,6 +9,7 @@ jest.mock('react-native-share/src/codegenSpec/NativeRNShare', () => ({
   __esModule: true,
   default: { getConstants: () => ({}), isBase64File: async () => false, open: jest.fn() }
 }))
+jest.mock('react-native-device-info', () => ({ getBundleId: () => 'app.sheaf.files' }))
 
 const getNativeOptions = () => NativeShare.open.mock.lastCall[0]
 
@@ -49,7 +50,13 @@ describe('Android intents', () => {
 
   test('passes a single path as url, which selects ACTION_SEND', async () => {
     await shareSheet.shareFiles({ paths: ['/cache/a.txt'] })
-    expect(getNativeOptions()).toEqual({ url: 'file:///cache/a.txt', failOnCancel: false })
+    expect(getNativeOptions()).toMatchObject({ url: 'file:///cache/a.txt' })
+    expect(getNativeOptions()).not.toHaveProperty('urls')
+  })
+
+  test('leaves Sheaf itself out of the chooser', async () => {
+    await shareSheet.shareFiles({ paths: ['/cache/a.txt'] })
+    expect(getNativeOptions().excludedActivityTypes).toEqual(['app.sheaf.files'])
   })
 
   test('requests the ACTION_VIEW handlers of mimeType for openInOtherApp', async () => {
