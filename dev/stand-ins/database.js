@@ -6,9 +6,19 @@ function assertSingleStatement (sql) {
   if (/;\s*\S/.test(code)) throw new Error(`sql holds more than one statement: ${sql}`)
 }
 
+// The phone library rejects a typed array or a bigint, and in a batch reads an array as further rows.
 function toBoundValue (value) {
-  if (value === undefined) throw new TypeError('a parameter is undefined')
+  if (value !== null && !['boolean', 'number', 'string'].includes(typeof value)) throw new TypeError(`a parameter has type ${typeof value}`)
   return typeof value === 'boolean' ? Number(value) : value
+}
+
+// The phone library reads text as a C string.
+function toResultRow (row) {
+  const resultRow = { ...row }
+  for (const [name, value] of Object.entries(row)) {
+    if (typeof value === 'string' && value.includes('\0')) resultRow[name] = value.slice(0, value.indexOf('\0'))
+  }
+  return resultRow
 }
 
 /** `sqlite3` is the initialized @sqlite.org/sqlite-wasm module, which is built without double-quoted strings. */
@@ -18,7 +28,7 @@ export function createMemoryDatabase (sqlite3) {
   function execute ({ sql, params = [] }) {
     assertSingleStatement(sql)
     const bind = params.length > 0 ? params.map(toBoundValue) : undefined
-    return connection.exec({ sql, bind, rowMode: 'object', returnValue: 'resultRows' }).map(row => ({ ...row }))
+    return connection.exec({ sql, bind, rowMode: 'object', returnValue: 'resultRows' }).map(toResultRow)
   }
 
   return {
