@@ -5,13 +5,15 @@ import { Platform, StyleSheet, View } from 'react-native'
 // The package index also loads a demo interface and an icon font.
 import VLCPlayer from 'react-native-vlc-media-player/VLCPlayer'
 
+import { toFileUrl } from './file-url.js'
 import { useAudioFocus } from './use-audio-focus.js'
 import { BackgroundVlcPlayer } from './vlc/background-vlc-player.js'
+import { useLocalMediaCheck } from './vlc/use-local-media-check.js'
 import { useVlcSession } from './vlc/use-vlc-session.js'
 
 // iOS parses a URL, and Android calls libVLC's path API.
 function toEngineUri (path) {
-  return Platform.OS === 'ios' ? `file://${path.split('/').map(encodeURIComponent).join('/')}` : path
+  return Platform.OS === 'ios' ? toFileUrl(path) : path
 }
 
 // The wrapper mutates source, so each render needs a new one; a change of content reloads the file.
@@ -35,7 +37,7 @@ function useLastDefinedValue (value) {
   return currentValue
 }
 
-export function MediaView (props) {
+function EngineView (props) {
   const { path, isVideo, rate = 1, fitMode, playsInBackground, style } = props
   const { isLoaded, videoSize, vlcProps } = useVlcSession(props)
   const [layout, setLayout] = useState(null)
@@ -65,6 +67,11 @@ export function MediaView (props) {
       />
     </View>
   )
+}
+
+export function MediaView (props) {
+  const isLocalMedia = useLocalMediaCheck(props.path, props.onError)
+  return isLocalMedia ? <EngineView {...props} /> : null
 }
 
 const styles = StyleSheet.create({

@@ -11,8 +11,16 @@ const SEEK_TOLERANCE_MS = 1500
 const MAX_SEEK_FRACTION = 0.99999
 // Makes a repeated target a prop change. The native side rounds it away in a 32-bit float.
 const SEEK_FRACTION_OFFSET = 1e-12
+// From this libvlc_video_orient_t value on, the picture is displayed with its axes swapped.
+const FIRST_TRANSPOSED_ORIENTATION = 4
 
 const omitDisableTrack = (tracks = []) => tracks.filter(track => track.id !== -1)
+
+// libVLC reports the coded size, before the sample aspect ratio and the rotation.
+function getDisplaySize ({ width, height, orientation, sarNum, sarDen }) {
+  const scaledWidth = sarNum > 0 && sarDen > 0 ? Math.round(width * sarNum / sarDen) : width
+  return orientation >= FIRST_TRANSPOSED_ORIENTATION ? { width: height, height: scaledWidth } : { width: scaledWidth, height }
+}
 
 export function useVlcSession (props) {
   const { isPaused, seekRequest, startPositionMs } = props
@@ -65,7 +73,7 @@ export function useVlcSession (props) {
     if (duration > 0) session.durationMs = duration
     const nextLoad = {
       durationMs: session.durationMs,
-      videoSize,
+      videoSize: videoSize && getDisplaySize(videoSize),
       audioTracks: omitDisableTrack(audioTracks),
       textTracks: omitDisableTrack(textTracks)
     }

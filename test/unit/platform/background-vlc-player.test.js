@@ -6,6 +6,8 @@ import { DeviceEventEmitter, NativeModules, Platform } from 'react-native'
 
 import { MediaView } from '#src/platform/media-view.js'
 
+jest.mock('#src/platform/file-system.js', () => ({}))
+
 const PATCH = readFileSync('patches/react-native-vlc-media-player+1.0.98.patch', 'utf8')
 
 let calls

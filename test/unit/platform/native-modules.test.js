@@ -2,6 +2,8 @@
 
 import { AppRegistry, DeviceEventEmitter, NativeModules } from 'react-native'
 
+jest.mock('#src/platform/file-system.js', () => ({ fileSystem: { readBytes: async () => new TextEncoder().encode('#EXTM3U\n') } }))
+
 const createEmitterMethods = () => ({ addListener: jest.fn(), removeListeners: jest.fn() })
 
 Object.assign(NativeModules, {
@@ -37,6 +39,14 @@ describe('thumbnailer', () => {
     await thumbnailer.createThumbnail(request)
 
     expect(createThumbnail).toHaveBeenLastCalledWith({ ...request, maxSizePx: 126 })
+  })
+
+  test('keeps a stream manifest with a video extension away from iOS', async () => {
+    createThumbnail.mockClear()
+
+    await expect(thumbnailer.createThumbnail({ ...request, kind: 'video' })).rejects.toThrow('stream manifest')
+
+    expect(createThumbnail).not.toHaveBeenCalled()
   })
 
   test('rejects when the source cannot be decoded', async () => {
