@@ -33,14 +33,12 @@ export async function readJpegHeader (source, { position, length }) {
 }
 
 // The start marker and an Exif segment that holds only the orientation.
-// Its 39 bytes are a multiple of 3, so its base64 needs no padding and can be joined to that of a body.
 export function createJpegPrefix (orientation) {
   return Uint8Array.of(
     0xff, START_OF_IMAGE,
-    0xff, APP1, 0, 35, 0x45, 0x78, 0x69, 0x66, 0, 0, // marker, length, "Exif"
+    0xff, APP1, 0, 34, 0x45, 0x78, 0x69, 0x66, 0, 0, // marker, length, "Exif"
     0x4d, 0x4d, 0, 42, 0, 0, 0, 8, // big-endian TIFF header
     0, 1, 0x01, 0x12, 0, 3, 0, 0, 0, 1, 0, orientation, 0, 0, // one entry: Orientation, SHORT
-    0, 0, 0, 0, // no further IFD
-    0
+    0, 0, 0, 0 // no further IFD
   )
 }

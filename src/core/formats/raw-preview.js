@@ -9,6 +9,7 @@ import { isRangeInSource, readIfdTree, TIFF_TAGS } from './tiff-ifds.js'
 export const RAW_FORMATS = ['dng', 'cr2', 'nef', 'arw']
 
 const MAX_PREVIEW_SIZE_BYTES = 32 * 1024 * 1024
+const PART_SIZE_BYTES = 512 * 1024
 const JPEG_COMPRESSIONS = [6, 7]
 // Colour filter array and linear raw.
 const SENSOR_INTERPRETATIONS = [32803, 34892]
@@ -50,7 +51,12 @@ export async function findRawPreview (source, { minSizePx = Infinity } = {}) {
   return { ...preview, orientation, imageSize: getUprightSize(largestSize, orientation) }
 }
 
-// Resolves with the base64 of a JPEG that any decoder displays upright. The body, often megabytes, is never decoded in JavaScript.
+// Resolves with the base64 parts of a JPEG that any decoder displays upright. The body, often megabytes, is never decoded in JavaScript.
 export async function readRawPreview (source, { position, length, bodyPosition, orientation }) {
-  return fromByteArray(createJpegPrefix(orientation)) + await source.readBase64(bodyPosition, position + length - bodyPosition)
+  const base64Parts = [fromByteArray(createJpegPrefix(orientation))]
+  const endPosition = position + length
+  for (let partPosition = bodyPosition; partPosition < endPosition; partPosition += PART_SIZE_BYTES) {
+    base64Parts.push(await source.readBase64(partPosition, Math.min(PART_SIZE_BYTES, endPosition - partPosition)))
+  }
+  return base64Parts
 }

@@ -18,6 +18,12 @@ export function isConvertedFormat (format) {
   return RAW_FORMATS.includes(format) || format in RASTERIZERS
 }
 
+// One write of a whole image would block the JavaScript thread while the string is copied to native code.
+async function writeBase64Parts ({ fileSystem }, path, [firstPart, ...otherParts]) {
+  await fileSystem.writeBase64(path, firstPart)
+  for (const part of otherParts) await fileSystem.appendBase64(path, part)
+}
+
 async function decodeWithSystem (library, { file, outputPath, maxSizePx }) {
   const sourcePath = library.paths.getFilePath(file)
   const { width, height } = await library.platform.thumbnailer.createThumbnail({ sourcePath, kind: 'image', outputPath, maxSizePx })
@@ -31,7 +37,7 @@ async function convertRaw (library, request) {
   if (!preview) return decodeWithSystem(library, request)
 
   async function writePreview () {
-    await library.fileSystem.writeBase64(outputPath, await readRawPreview(source, preview))
+    await writeBase64Parts(library, outputPath, await readRawPreview(source, preview))
     return preview.imageSize
   }
 
@@ -48,8 +54,8 @@ async function runRasterizer (library, { file, pageIndex, maxSizePx }) {
 
 // The system decoder is the fallback for a first page: iOS reads more TIFF variants, and both systems read a mislabelled JPEG or PNG.
 function rasterizeFile (library, request) {
-  async function writeRaster ({ base64, width, height }) {
-    await library.fileSystem.writeBase64(request.outputPath, base64)
+  async function writeRaster ({ base64Parts, width, height }) {
+    await writeBase64Parts(library, request.outputPath, base64Parts)
     return { width, height }
   }
 

@@ -5,8 +5,9 @@ export const MAX_PART_LENGTH = 512 * 1024
 
 const getJsonLength = value => JSON.stringify(value)?.length ?? 0
 
-export function splitString (text, partLength) {
-  return Array.from({ length: Math.ceil(text.length / partLength) }, (_, index) => text.slice(index * partLength, (index + 1) * partLength))
+// MAX_PART_LENGTH is a multiple of 4, so each part of a base64 string decodes on its own.
+export function splitString (text) {
+  return Array.from({ length: Math.ceil(text.length / MAX_PART_LENGTH) }, (_, index) => text.slice(index * MAX_PART_LENGTH, (index + 1) * MAX_PART_LENGTH))
 }
 
 function splitArray (items) {
@@ -27,7 +28,7 @@ function splitArray (items) {
 // Returns one or more values of the same type as `result`, which mergeResultParts joins in order.
 export function splitResult (result) {
   if (getJsonLength(result) <= MAX_PART_LENGTH) return [result]
-  if (typeof result === 'string') return splitString(result, MAX_PART_LENGTH)
+  if (typeof result === 'string') return splitString(result)
   if (Array.isArray(result)) return splitArray(result)
   return Object.entries(result).flatMap(([key, value]) => splitResult(value).map(part => ({ [key]: part })))
 }

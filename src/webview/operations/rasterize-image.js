@@ -48,5 +48,5 @@ export async function rasterizeImage (bytes, { format, pageIndex, maxSizePx }) {
   const image = format === 'hdr' ? decodeHdr(bytes) : await decodeTiff(bytes, pageIndex)
   const canvas = await drawUpright(image, maxSizePx)
   const mimeType = hasTransparency(image.rgba) ? 'image/png' : 'image/jpeg'
-  return { ...encodeCanvas(canvas, mimeType), ...getUprightSize(image, image.orientation) }
+  return { base64Parts: encodeCanvas(canvas, mimeType), ...getUprightSize(image, image.orientation) }
 }

@@ -30,5 +30,5 @@ export async function rasterizeSvg (bytes, { maxSizePx }) {
   }
   const canvas = createCanvas(scaleToLongSide(size, maxSizePx))
   canvas.getContext('2d').drawImage(image, 0, 0, canvas.width, canvas.height)
-  return { ...encodeCanvas(canvas, 'image/png'), width: Math.ceil(size.width), height: Math.ceil(size.height) }
+  return { base64Parts: encodeCanvas(canvas, 'image/png'), width: Math.ceil(size.width), height: Math.ceil(size.height) }
 }

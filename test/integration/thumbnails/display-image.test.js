@@ -5,7 +5,7 @@ import { createImageLibrary } from '#test/support/create-image-library.js'
 import { importTestFile } from '#test/support/create-test-library.js'
 import { createJpegHeader, createJpegTags, createTiff } from '#test/support/image-fixtures.js'
 
-const RASTER = { base64: 'AQID', mimeType: 'image/jpeg', width: 9000, height: 6000 }
+const RASTER = { base64Parts: ['AQID', 'BA=='], width: 9000, height: 6000 }
 const createRawFile = width => createTiff([createJpegTags(createJpegHeader({ width, height: 100 }))])
 
 let library, createThumbnail, run
@@ -23,6 +23,11 @@ beforeEach(async () => {
 test('stores the dimensions of the source', async () => {
   const { file } = await prepare({ name: 'scan.tif' })
   expect(await getFile(library, { fileId: file.id })).toMatchObject({ width: 9000, height: 6000 })
+})
+
+test('writes every part of the raster', async () => {
+  const { path } = await prepare({ name: 'scan.tif' })
+  expect([...library.fileSystem.getBytes(path)]).toEqual([1, 2, 3, 4])
 })
 
 test('converts a file once', async () => {

@@ -20,7 +20,7 @@ function createSource (bytes) {
 
 async function extractPreview (source) {
   const preview = await findRawPreview(source)
-  return preview && toByteArray(await readRawPreview(source, preview))
+  return preview && concatBytes(...(await readRawPreview(source, preview)).map(toByteArray))
 }
 
 const createStripTags = jpeg => ({ 259: 7, 273: jpeg, 279: jpeg.length })
@@ -88,6 +88,14 @@ test('replaces the Exif segment of the preview and keeps its colour profile', as
   const text = String.fromCharCode(...await extractPreview(source))
   expect(text).toContain('ICC_PROFILE')
   expect(text).not.toContain('stale')
+})
+
+test('reads a large preview whole, in parts of under 1 MB', async () => {
+  const jpeg = createJpegHeader({ width: 6000, height: 4000, scanSizeBytes: 1_100_000 })
+  const source = createSource(createTiff([createJpegTags(jpeg)]))
+  const [, ...bodyParts] = (await readRawPreview(source, await findRawPreview(source))).map(toByteArray)
+  expect(Math.max(...bodyParts.map(part => part.length))).toBeLessThan(1_000_000)
+  expect(Buffer.compare(Buffer.concat(bodyParts), jpeg.subarray(2))).toBe(0)
 })
 
 test('a mutated file yields a JPEG or null, within a bounded number of reads', async () => {
