@@ -178,7 +178,7 @@ test('opens Markdown over the size limit as plain text, and says so', async () =
   expect(await page.getByText('Shown as plain text because it is over 2 MB.').count()).toBe(1)
 })
 
-test.each(['photo.txt', 'photo.csv'])('says that a picture named %s is not text', async name => {
+test.each(['photo.txt', 'photo.csv', 'photo.md'])('says that a picture named %s is not text', async name => {
   const { page } = await openApp()
   await openDocument(page, { name, path: 'dev/sample-library/files/Inbox/DSC_4417.jpg' })
   expect(await page.getByText(/^This doesn’t look like text/).count()).toBe(1)

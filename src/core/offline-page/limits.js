@@ -19,6 +19,9 @@ export const MAX_MARKDOWN_BYTES = 2 * MEGABYTE
 export const MAX_HIGHLIGHT_BYTES = MEGABYTE
 export const MAX_COLUMN_COUNT = 1000
 
+// Excel's own limit. One unmatched quote can make the rest of a CSV file a single value.
+export const MAX_CELL_LENGTH = 32_767
+
 export const DEFAULT_TIMEOUT_MS = 60_000
 
 export function assertInputSize (sizeBytes, maxSizeBytes = MAX_INPUT_BYTES) {

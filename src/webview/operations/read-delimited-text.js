@@ -2,6 +2,7 @@
 
 import Papa from 'papaparse'
 
+import { MAX_CELL_LENGTH } from '#src/core/offline-page/limits.js'
 import { stripTerminalCodes } from '../text/strip-terminal-codes.js'
 import { decodeText } from './decode-text.js'
 
@@ -31,6 +32,9 @@ function findRowIndex (rows, lineNumber) {
   return rowIndex === -1 ? rows.length - 1 : rowIndex
 }
 
+const hasOverlongCell = cells => cells.some(cell => cell.length > MAX_CELL_LENGTH)
+const truncateCells = cells => hasOverlongCell(cells) ? cells.map(cell => cell.slice(0, MAX_CELL_LENGTH)) : cells
+
 // rowIndex is the row that holds line number `line`; malformedRowIndex is the first row with unbalanced quotes.
 export async function readDelimitedText (bytes, { format, encoding: requestedEncoding, line = 1 }) {
   const { text, encoding } = await decodeText(bytes, { encoding: requestedEncoding })
@@ -39,5 +43,11 @@ export async function readDelimitedText (bytes, { format, encoding: requestedEnc
   const delimiter = declaredDelimiter ?? (format === 'tsv' ? '\t' : chooseDelimiter(source))
   const { data: rows, errors } = Papa.parse(source.slice(separatorLine.length), { delimiter, newline: '\n' })
   while (rows.at(-1)?.every(cell => cell.trim() === '')) rows.pop()
-  return { rows, encoding, rowIndex: findRowIndex(rows, separatorLine ? line - 1 : line), malformedRowIndex: errors[0]?.row }
+  return {
+    rows: rows.map(truncateCells),
+    encoding,
+    rowIndex: findRowIndex(rows, separatorLine ? line - 1 : line),
+    malformedRowIndex: errors[0]?.row,
+    hasTruncatedCell: rows.some(hasOverlongCell)
+  }
 }

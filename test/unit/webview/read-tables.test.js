@@ -1,3 +1,4 @@
+import { MAX_CELL_LENGTH } from '#src/core/offline-page/limits.js'
 import { readDelimitedText } from '#src/webview/operations/read-delimited-text.js'
 import { getColumnName, layOutSheet } from '#src/webview/viewer/table/sheet-layout.js'
 import { addDrawing, createWorkbook } from '#test/support/document-fixtures.js'
@@ -23,6 +24,11 @@ describe('readDelimitedText', () => {
 
   test('maps a line number to its row past a value with line ends', async () => {
     expect((await readCsv('a,b\n"1\n2\n3",x\nlast,y', { line: 5 })).rowIndex).toBe(2)
+  })
+
+  test('truncates a value at MAX_CELL_LENGTH and reports it', async () => {
+    const expectedRows = [['x'.repeat(MAX_CELL_LENGTH), 'b']]
+    expect(await readCsv(`${'x'.repeat(MAX_CELL_LENGTH + 1)},b`)).toMatchObject({ rows: expectedRows, hasTruncatedCell: true })
   })
 
   test('reports the first row with an unmatched quote', async () => {

@@ -2,6 +2,7 @@
 
 import { createElement } from '../create-element.js'
 import { sanitizeHtml } from '../sanitize-html.js'
+import { getBinaryNotice } from './binary-notice.js'
 import { mountStaticView } from './static-view.js'
 
 const createArticle = children => createElement('article', { className: 'reading' }, children)
@@ -16,7 +17,7 @@ export async function openMarkdownView (context, { encoding, position }) {
   const element = createArticle([sanitizeHtml(result.html)])
   const markers = Array.from(element.querySelectorAll('[data-line]'))
   const targetElement = markers.slice(1).reverse().find(marker => Number(marker.dataset.line) <= position?.line)
-  return mountArticle(context, { element, targetElement, status: { encoding: result.encoding } })
+  return mountArticle(context, { element, targetElement, status: { encoding: result.encoding, notice: getBinaryNotice([result.html]) } })
 }
 
 async function openConvertedView (context, operationName, bytes) {

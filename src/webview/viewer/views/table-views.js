@@ -1,7 +1,7 @@
 // Excel workbooks, CSV and TSV as tables. Find covers every sheet.
 
 import { formatNumber } from '#src/core/formats/format-values.js'
-import { assertInputSize, MAX_COLUMN_COUNT, MAX_TABLE_BYTES } from '#src/core/offline-page/limits.js'
+import { assertInputSize, MAX_CELL_LENGTH, MAX_COLUMN_COUNT, MAX_TABLE_BYTES } from '#src/core/offline-page/limits.js'
 import { BLOCK_SEPARATOR } from '../find/marks.js'
 import { scrollIntoCenter } from '../scroller.js'
 import { mountSheet } from '../table/mount-sheet.js'
@@ -86,10 +86,16 @@ export async function openWorkbookView (context, { bytes, position }) {
   return openTableView(context, { sheets, sheetIndex, status: { sheetNames: sheets.map(sheet => sheet.name) } })
 }
 
+function getDelimitedNotice ({ rows, malformedRowIndex, hasTruncatedCell }) {
+  const binaryNotice = getBinaryNotice(rows.slice(0, BINARY_CHECK_ROW_COUNT).flat())
+  if (binaryNotice) return binaryNotice
+  if (malformedRowIndex !== undefined) return `Row ${formatNumber(malformedRowIndex + 1)} has an unmatched quote. Check it in the raw view.`
+  return hasTruncatedCell ? `Values are cut at ${formatNumber(MAX_CELL_LENGTH)} characters. The raw view shows them whole.` : null
+}
+
 export async function openDelimitedView (context, { format, encoding: requestedEncoding, position }) {
   const options = { format, encoding: requestedEncoding, line: position?.line }
-  const { rows, rowIndex, encoding, malformedRowIndex } = await context.runOperation('readDelimitedText', await context.reader.readAll(), options)
-  const quoteNotice = malformedRowIndex === undefined ? null : `Row ${formatNumber(malformedRowIndex + 1)} has an unmatched quote. Check it in the raw view.`
-  const notice = getBinaryNotice(rows.slice(0, BINARY_CHECK_ROW_COUNT).flat()) ?? quoteNotice
-  return openTableView(context, { sheets: [{ rows }], sheetIndex: 0, rowIndex, status: { encoding, notice } })
+  const table = await context.runOperation('readDelimitedText', await context.reader.readAll(), options)
+  const { rows, rowIndex, encoding } = table
+  return openTableView(context, { sheets: [{ rows }], sheetIndex: 0, rowIndex, status: { encoding, notice: getDelimitedNotice(table) } })
 }
