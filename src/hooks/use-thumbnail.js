@@ -24,8 +24,8 @@ export function useThumbnail (file) {
   const isAvailable = thumbnailState === 'ready' && !isPurged && state.loadErrorCount < 2
 
   const startRequest = useEffectEvent(() => {
-    const listener = ({ value }) => setState(current => value && current.key === key ? { ...current, result: value } : current)
-    return requestThumbnail(library, { file, listener })
+    const handleOutcome = ({ value }) => setState(current => value && current.key === key ? { ...current, result: value } : current)
+    return requestThumbnail(library, { file, listener: handleOutcome })
   })
   useEffect(() => isNeeded ? startRequest() : undefined, [key, isNeeded])
 

@@ -21,7 +21,7 @@ async function openReport (page) {
   await page.getByTestId('pdf-page-1').locator('canvas').waitFor()
 }
 
-const seededScene = (name, file, arrange) => ({
+const createSeededScene = (name, file, arrange) => ({
   name,
   options: EMPTY_LIBRARY,
   async arrange (page) {
@@ -31,7 +31,7 @@ const seededScene = (name, file, arrange) => ({
 })
 
 // The stalled member of the platform keeps the viewer in its loading state.
-const loadingScene = (name, file, stallPlatform) => ({
+const createLoadingScene = (name, file, stallPlatform) => ({
   name,
   options: EMPTY_LIBRARY,
   async arrange (page) {
@@ -54,14 +54,14 @@ export const scenes = [
     }
   },
   { name: 'image-menu', arrange: page => openPhoto(page).then(() => getButton(page, 'More actions').tap()) },
-  seededScene('image-transparent', { name: 'mark.svg', content: TRANSPARENT_SVG }, page => waitForImage(page, 'mark.svg')),
-  loadingScene('image-loading', { name: 'Scan 14.tiff' }, () => { window.sheaf.platform.conversionWorker.run = () => new Promise(() => {}) }),
-  seededScene('image-failed', { name: 'IMG_0412.jpg', content: BINARY_CONTENT }, waitForHeading("Can't preview this file.")),
+  createSeededScene('image-transparent', { name: 'mark.svg', content: TRANSPARENT_SVG }, page => waitForImage(page, 'mark.svg')),
+  createLoadingScene('image-loading', { name: 'Scan 14.tiff' }, () => { window.sheaf.platform.conversionWorker.run = () => new Promise(() => {}) }),
+  createSeededScene('image-failed', { name: 'IMG_0412.jpg', content: BINARY_CONTENT }, waitForHeading("Can't preview this file.")),
   { name: 'pdf', arrange: openReport },
   { name: 'pdf-go-to-page', arrange: page => openReport(page).then(() => page.getByText(/^Page 1 of/).tap()) },
-  loadingScene('pdf-loading', LOCKED_PDF, () => { window.sheaf.platform.PdfView = () => null }),
-  seededScene('pdf-password', LOCKED_PDF, waitForHeading('Locked PDF')),
-  seededScene('pdf-incorrect-password', LOCKED_PDF, page => submitPassword(page, 'harbor').then(() => page.getByRole('alert').waitFor())),
-  seededScene('failed', { name: 'Contract.pdf', content: BINARY_CONTENT }, waitForHeading("Can't preview this file.")),
-  seededScene('unsupported', { name: 'Ferry terminal, north elevation, revision 12 (final).blend', content: BINARY_CONTENT }, waitForHeading('No preview'))
+  createLoadingScene('pdf-loading', LOCKED_PDF, () => { window.sheaf.platform.PdfView = () => null }),
+  createSeededScene('pdf-password', LOCKED_PDF, waitForHeading('Locked PDF')),
+  createSeededScene('pdf-incorrect-password', LOCKED_PDF, page => submitPassword(page, 'harbor').then(() => page.getByRole('alert').waitFor())),
+  createSeededScene('failed', { name: 'Contract.pdf', content: BINARY_CONTENT }, waitForHeading("Can't preview this file.")),
+  createSeededScene('unsupported', { name: 'Ferry terminal, north elevation, revision 12 (final).blend', content: BINARY_CONTENT }, waitForHeading('No preview'))
 ]

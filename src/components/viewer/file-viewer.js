@@ -25,7 +25,7 @@ function renderFile (props) {
 }
 
 export function FileViewer ({ file, ...viewState }) {
-  // A rename that changes the format earns the file another attempt.
+  // A rename that changes the format resets the failure.
   const attemptKey = `${file.id}:${file.format}`
   const [failure, setFailure] = useState(null)
   const onFailure = useCallback(error => setFailure({ attemptKey, error }), [attemptKey])

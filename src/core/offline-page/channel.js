@@ -19,15 +19,15 @@ export function createChannel ({ send, handlers }) {
   let nextCallId = 1
   let closeError = null
 
-  async function answerCall ({ callId, method, params }) {
-    let answer
+  async function handleCall ({ callId, method, params }) {
+    let response
     try {
-      if (!Object.hasOwn(handlers, method)) throw new AppError('UNKNOWN_METHOD', `answerCall: no handler for method "${method}"`)
-      answer = { callId, result: await handlers[method](params) }
+      if (!Object.hasOwn(handlers, method)) throw new AppError('UNKNOWN_METHOD', `handleCall: no handler for method "${method}"`)
+      response = { callId, result: await handlers[method](params) }
     } catch (error) {
-      answer = { callId, error: encodeError(error) }
+      response = { callId, error: encodeError(error) }
     }
-    if (!closeError) send(answer)
+    if (!closeError) send(response)
   }
 
   function settleCall ({ callId, result, error }) {
@@ -50,7 +50,7 @@ export function createChannel ({ send, handlers }) {
     receive (message) {
       if (closeError) return
       if (message.method === undefined) settleCall(message)
-      else answerCall(message)
+      else handleCall(message)
     },
 
     // Rejects the pending calls, and all later ones, with `error`.

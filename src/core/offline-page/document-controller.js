@@ -7,7 +7,7 @@ import { withTimeout } from './with-timeout.js'
 
 export const OPEN_TIMEOUT_MS = 90_000
 
-// The system ends renderer processes in the background too, so only a second death within this time blames the file.
+// The system ends renderer processes in the background too, so only a second death within this time is attributed to the file.
 export const RELOAD_INTERVAL_MS = 120_000
 
 const PASSWORD_ERROR_CODES = ['ENCRYPTED', 'WRONG_PASSWORD']

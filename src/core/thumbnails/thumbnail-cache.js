@@ -1,6 +1,6 @@
 // The size and the clearing of what can be generated again: thumbnails and converted previews.
 
-import { forgetThumbnailResults } from './thumbnail-requests.js'
+import { clearThumbnailResults } from './thumbnail-requests.js'
 
 // The vault's cache is included: only its total is reported, and clearing it exposes nothing.
 function getCacheDirectories ({ paths }) {
@@ -27,7 +27,7 @@ export async function clearThumbnailCache (library) {
     await library.database.executeBatch([{ sql: "UPDATE files SET thumbnail_state = 'pending' WHERE thumbnail_state <> 'pending'", params: [] }])
     for (const path of getCacheDirectories(library)) await library.fileSystem.remove(path)
   })
-  forgetThumbnailResults()
+  clearThumbnailResults()
   await library.platform.imageCache.clear()
   library.events.emit('itemsChanged')
 }

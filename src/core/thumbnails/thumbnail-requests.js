@@ -8,7 +8,7 @@ const THUMBNAIL_CONCURRENCY = 3
 const MAX_RECENT_RESULT_COUNT = 2000
 
 const thumbnailQueue = createTaskQueue({ concurrency: THUMBNAIL_CONCURRENCY })
-// Generation does not refetch listings, so their records lag behind. These results bridge the gap.
+// Generation does not refetch listings, so their records lag behind. These results stand in until the next fetch.
 const recentResults = new Map()
 
 // A vault move changes the path, and a rename can change the format. Either invalidates the thumbnail.
@@ -16,7 +16,7 @@ export function getThumbnailKey (file) {
   return `${file.relativePath}:${file.format}`
 }
 
-function rememberResult (key, { thumbnailState, width, height, durationMs }) {
+function cacheResult (key, { thumbnailState, width, height, durationMs }) {
   if (recentResults.size >= MAX_RECENT_RESULT_COUNT) recentResults.delete(recentResults.keys().next().value)
   recentResults.set(key, { thumbnailState, width, height, durationMs })
 }
@@ -27,7 +27,7 @@ export function getThumbnailStatus (file) {
   return recentResult || file
 }
 
-export function forgetThumbnailResults () {
+export function clearThumbnailResults () {
   recentResults.clear()
 }
 
@@ -35,7 +35,7 @@ export function forgetThumbnailResults () {
 export function requestThumbnail (library, { file, listener }) {
   async function run () {
     const currentFile = await ensureThumbnail(library, { fileId: file.id })
-    if (currentFile && !currentFile.isVault) rememberResult(getThumbnailKey(currentFile), currentFile)
+    if (currentFile && !currentFile.isVault) cacheResult(getThumbnailKey(currentFile), currentFile)
     return currentFile
   }
   return thumbnailQueue.enqueue(getThumbnailKey(file), run, listener)

@@ -6,7 +6,7 @@ import { scrollToTop } from './scroller.js'
 const SANITIZED_ID_PREFIX = 'user-content-'
 
 // Without href there is nothing to follow, by tap, long press, drag or keyboard.
-export function disarmLinks (root) {
+export function deactivateLinks (root) {
   for (const link of root.querySelectorAll('a[href]')) {
     link.dataset.url = link.getAttribute('href')
     link.removeAttribute('href')

@@ -3,7 +3,7 @@
 import DOMPurify from 'dompurify'
 
 import { createElement } from './create-element.js'
-import { disarmLinks } from './links.js'
+import { deactivateLinks } from './links.js'
 
 const PURIFY_OPTIONS = {
   USE_PROFILES: { html: true },
@@ -54,6 +54,6 @@ export function sanitizeHtml (html) {
     table.replaceWith(frame)
     frame.append(table)
   })
-  disarmLinks(fragment)
+  deactivateLinks(fragment)
   return fragment
 }

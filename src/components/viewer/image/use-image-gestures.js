@@ -10,7 +10,7 @@ const MAX_TAP_DISTANCE = 16
 const MAX_DOUBLE_TAP_DELAY_MS = 250
 
 export function useImageGestures ({ zoom, pager, doubleTapScale, onZoom, onTap }) {
-  const { scale, zoomBy, animateZoomTo, panBy, fling } = zoom
+  const { scale, zoomBy, animateZoomTo, panBy, startDecay } = zoom
   const { dragOffset, dragTo, endDrag } = pager
   const focalPoint = useSharedValue({ x: 0, y: 0 })
   // Once a touch sequence has pinched, its remaining finger neither turns the page nor flings.
@@ -42,7 +42,7 @@ export function useImageGestures ({ zoom, pager, doubleTapScale, onZoom, onTap }
       const isPaging = dragOffset.get() !== 0
       // A zoomed image that is flung against its edge stays; only a deliberate drag leaves it.
       endDrag(scale.get() > 1 ? 0 : event.velocityX)
-      if (!isPaging && !hasPinched.get()) fling(event.velocityX, event.velocityY)
+      if (!isPaging && !hasPinched.get()) startDecay(event.velocityX, event.velocityY)
     }
   })
 

@@ -71,12 +71,12 @@ export function useZoom ({ fittedSize, viewport, maxScale, isCurrent }) {
     return requestedX - nextX
   }
 
-  function fling (velocityX, velocityY) {
+  function startDecay (velocityX, velocityY) {
     'worklet'
     const limits = getLimits(scale.get())
     if (limits.x > 0) translateX.set(withDecay({ velocity: velocityX, clamp: [-limits.x, limits.x] }))
     if (limits.y > 0) translateY.set(withDecay({ velocity: velocityY, clamp: [-limits.y, limits.y] }))
   }
 
-  return { scale, zoomStyle, zoomBy, animateZoomTo, panBy, fling }
+  return { scale, zoomStyle, zoomBy, animateZoomTo, panBy, startDecay }
 }

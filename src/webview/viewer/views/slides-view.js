@@ -5,7 +5,7 @@ import { buildPresentation, parseZipLazyMedia, RECOMMENDED_ZIP_LIMITS, renderSli
 import { AppError } from '#src/core/errors.js'
 import { createElement } from '../create-element.js'
 import { readText } from '../find/marks.js'
-import { disarmLinks } from '../links.js'
+import { deactivateLinks } from '../links.js'
 import { scrollToTop } from '../scroller.js'
 import { createVirtualList } from '../virtual-list.js'
 
@@ -26,7 +26,7 @@ export async function openSlidesView ({ scroller, addSegment, reportFailure }, {
 
   function renderItem (index) {
     const handle = drawSlide(index)
-    disarmLinks(handle.element)
+    deactivateLinks(handle.element)
     // The page's policy would block these; a linked video or picture is remote.
     for (const media of handle.element.querySelectorAll('video, audio, img[src^="http"]')) media.remove()
     const item = createElement('section', { className: 'slide' }, [

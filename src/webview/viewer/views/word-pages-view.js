@@ -4,7 +4,7 @@ import { parseAsync, renderDocument } from 'docx-preview'
 
 import { correctWordStyles } from '../correct-word-styles.js'
 import { createElement } from '../create-element.js'
-import { disarmLinks } from '../links.js'
+import { deactivateLinks } from '../links.js'
 import { mountStaticView } from './static-view.js'
 
 const OPTIONS = {
@@ -27,7 +27,7 @@ function preparePage (page) {
   // docx-preview puts a text box inside its outline, where SVG does not draw it.
   for (const textBox of page.querySelectorAll(':is(rect, ellipse) > foreignObject')) textBox.parentNode.after(textBox)
   for (const linkedImage of page.querySelectorAll('img:not([src^="data:"])')) linkedImage.remove()
-  disarmLinks(page)
+  deactivateLinks(page)
   return createElement('div', { className: 'page-frame' }, [page])
 }
 
