@@ -29,7 +29,10 @@ export async function pressButton (label) {
 
 const hasPendingQuery = store => Object.values(store.getState()[api.reducerPath].queries).some(query => query.status === 'pending')
 
-const waitForQueries = store => waitFor(() => expect(hasPendingQuery(store)).toBe(false))
+const waitUntilLoaded = store => waitFor(() => {
+  expect(hasPendingQuery(store)).toBe(false)
+  expect(screen.queryAllByTestId('transcript-skeleton').length).toBe(0)
+})
 
 function createRecordingEngine () {
   const engine = {
@@ -65,6 +68,6 @@ export async function renderVideoPlayer ({ files: descriptions, prepare, ...plat
   render(<App store={store} library={library} initialPath={getViewerPath(files[0].id, viewState ?? {})} />)
   await waitFor(() => expect(engine.props).not.toBeNull())
   await engine.emit('onLoad', LOAD_EVENT)
-  await waitForQueries(store)
+  await waitUntilLoaded(store)
   return { engine, files, library, platform, store }
 }

@@ -11,7 +11,7 @@ async function checkSample ({ name, path, expected }) {
   const file = await importTestFile(library, { name, content: readFileSync(path) })
   if (expected.parse_failure) return assert.rejects(loadSubtitles(library, { file }), { code: 'SUBTITLE_PARSE_FAILED' })
 
-  const { cues } = await loadSubtitles(library, { file })
+  const { cues } = (await loadSubtitles(library, { file })).cueIndex
   assert.equal(cues.length, expected.cue_count)
   if ('first_cue_start_ms' in expected) assert.equal(cues[0].startMs, expected.first_cue_start_ms)
   assert.ok(cues.some(cue => cue.text.includes(expected.expected_text)), `no cue contains ${JSON.stringify(expected.expected_text)}`)

@@ -3,7 +3,7 @@
 // `cues` is sorted by startMs. The array is read as a balanced search tree whose root is its middle element;
 // maxEndTimes[i] is the latest endMs in the subtree rooted at i, so that a search can skip subtrees that have ended.
 export function createCueIndex (cues) {
-  const maxEndTimes = new Float64Array(cues.length)
+  const maxEndTimes = new Array(cues.length)
   function fillSubtree (lowIndex, highIndex) {
     if (lowIndex >= highIndex) return -Infinity
     const middleIndex = (lowIndex + highIndex) >>> 1

@@ -1,10 +1,12 @@
 // Turns cues into the lines of a transcript, and searches them.
 
+import { throwIfCancelled } from '#src/core/errors.js'
 import { findTermMatches } from '#src/core/search/find-match-ranges.js'
-import { foldText } from '#src/core/search/fold-text.js'
 import { parseQuery } from '#src/core/search/parse-query.js'
+import { forEachInSlices } from '#src/core/utilities/for-each-in-slices.js'
 
-const foldedTextsByLines = new WeakMap()
+// The lines cross the worker's bridge as JSON, which has no Infinity.
+const LAST_LINE_UNTIL_MS = Number.MAX_SAFE_INTEGER
 
 // Returns [{ startMs, untilMs, text }], where untilMs is the next line's start.
 // ASS scripts repeat a line for each layer or frame of an effect; it is listed once.
@@ -18,17 +20,19 @@ export function createTranscript (cues) {
     if (isRepeat) continue
     if (lines.length > 0) lines.at(-1).untilMs = startMs
     // A dash starts another speaker's line.
-    lines.push({ startMs, untilMs: Infinity, text: text.replace(/\n(?![-–—])/g, ' ') })
+    lines.push({ startMs, untilMs: LAST_LINE_UNTIL_MS, text: text.replace(/\n(?![-–—])/g, ' ') })
   }
   return lines
 }
 
-// Returns the lines that match every term of `query`, by the rules of the library's search.
-export function searchTranscript (lines, query) {
+// Resolves with the lines that match every term of `query`, by the rules of the library's search.
+export async function searchTranscript ({ lines, query, signal }) {
   const terms = parseQuery(query)
   if (terms.length === 0) return lines
-  if (!foldedTextsByLines.has(lines)) foldedTextsByLines.set(lines, lines.map(line => foldText(line.text)))
-  const foldedTexts = foldedTextsByLines.get(lines)
-  return lines.filter((line, index) => terms.every(term => foldedTexts[index].includes(term.text)) &&
-    findTermMatches(line.text, terms, 1).length === terms.length)
+  const matchingLines = []
+  await forEachInSlices(lines, line => {
+    throwIfCancelled(signal)
+    if (findTermMatches(line.text, terms, 1).length === terms.length) matchingLines.push(line)
+  })
+  return matchingLines
 }

@@ -2,31 +2,23 @@
 
 import { saveTrackChoice } from '#src/core/player/track-choices.js'
 import { getVideoState, readTagTracks } from '#src/core/player/video-state.js'
-import { writeEngineScript } from '#src/core/subtitles/engine-script.js'
 import { linkSubtitle } from '#src/core/subtitles/link-subtitle.js'
 import { listLoadableSubtitles, listSubtitles } from '#src/core/subtitles/list-subtitles.js'
-import { loadSubtitles } from '#src/core/subtitles/load-subtitles.js'
 import { saveSubtitleSettings } from '#src/core/subtitles/subtitle-settings.js'
 import { api, toQuery } from '#src/store/api.js'
 
-// A player keeps its changes in its own state, so the next one must read from the database. Cues are also large.
+// A player keeps its changes in its own state, so the next one must read from the database.
 const defineUncachedQuery = (coreFunction, options) => ({ query: toQuery(coreFunction), keepUnusedDataFor: 0, ...options })
 
 // For results that a rename or move of the file does not change.
-const byFileId = argumentName => ({
-  serializeQueryArgs: ({ queryArgs }) => ({ ...queryArgs, [argumentName]: queryArgs[argumentName].id })
-})
+const KEYED_BY_FILE_ID = { serializeQueryArgs: ({ queryArgs }) => ({ ...queryArgs, videoFile: queryArgs.videoFile.id }) }
 
 export const videoApi = api.enhanceEndpoints({ addTagTypes: ['SubtitleLinks'] }).injectEndpoints({
   endpoints: build => ({
-    getVideoState: build.query(defineUncachedQuery(getVideoState, byFileId('videoFile'))),
-    getTagTracks: build.query(defineUncachedQuery(readTagTracks, byFileId('videoFile'))),
+    getVideoState: build.query(defineUncachedQuery(getVideoState, KEYED_BY_FILE_ID)),
+    getTagTracks: build.query(defineUncachedQuery(readTagTracks, KEYED_BY_FILE_ID)),
     listSubtitles: build.query(defineUncachedQuery(listSubtitles, { providesTags: ['Items', 'SubtitleLinks'] })),
     listLoadableSubtitles: build.query(defineUncachedQuery(listLoadableSubtitles, { providesTags: ['Items'] })),
-    loadSubtitles: build.query(defineUncachedQuery(loadSubtitles, byFileId('file'))),
-    writeEngineScript: build.query(defineUncachedQuery(writeEngineScript, {
-      serializeQueryArgs: ({ queryArgs: { file, encoding, delayMs, textScale } }) => ({ fileId: file.id, encoding, delayMs, textScale })
-    })),
 
     saveTrackChoice: build.mutation({ query: toQuery(saveTrackChoice) }),
     saveSubtitleSettings: build.mutation({ query: toQuery(saveSubtitleSettings) }),
@@ -39,8 +31,6 @@ export const {
   useGetVideoStateQuery,
   useListLoadableSubtitlesQuery,
   useListSubtitlesQuery,
-  useLoadSubtitlesQuery,
   useSaveSubtitleSettingsMutation,
-  useSaveTrackChoiceMutation,
-  useWriteEngineScriptQuery
+  useSaveTrackChoiceMutation
 } = videoApi

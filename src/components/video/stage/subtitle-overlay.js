@@ -15,7 +15,14 @@ const LINE_HEIGHT_RATIO = 1.3
 // A karaoke script can have dozens of simultaneous cues.
 const MAX_VISIBLE_CUE_COUNT = 4
 
-const listVisibleCues = cues => cues.filter((cue, index) => cue.text && cues.findIndex(other => other.text === cue.text) === index).slice(0, MAX_VISIBLE_CUE_COUNT)
+// An ASS script repeats a cue's text for each layer of an effect.
+function listVisibleCues (cues) {
+  const cuesByText = new Map()
+  for (const cue of cues) {
+    if (cue.text && !cuesByText.has(cue.text)) cuesByText.set(cue.text, cue)
+  }
+  return [...cuesByText.values()].slice(0, MAX_VISIBLE_CUE_COUNT)
+}
 
 function CueText ({ cue, fontSize }) {
   const styles = useStyles()

@@ -2,7 +2,6 @@
 
 import Search from 'lucide-react-native/icons/search'
 import X from 'lucide-react-native/icons/x'
-import { useDeferredValue, useMemo } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 
 import { IconButton } from '#src/components/common/icon-button.js'
@@ -10,20 +9,20 @@ import { SectionLabel } from '#src/components/common/section-label.js'
 import { TextField } from '#src/components/common/text-field.js'
 import { Text } from '#src/components/common/text.js'
 import { formatCount } from '#src/core/formats/format-values.js'
-import { createTranscript, searchTranscript } from '#src/core/subtitles/transcript.js'
 import { useBackHandler } from '#src/hooks/use-back-handler.js'
+import { useTranscriptSearch } from '#src/hooks/video/use-transcript-search.js'
 import { sizes, spacing } from '#src/styles/spacing.js'
 
+import { TranscriptEmptyState } from './transcript-empty-state.js'
 import { TranscriptList } from './transcript-list.js'
-import { TranscriptPlaceholder } from './transcript-placeholder.js'
+import { TranscriptSkeleton } from './transcript-skeleton.js'
 
 // `query` is null while the search field is closed.
 export function TranscriptSection ({ player, actions, query, onQueryChange }) {
-  const { cueIndex, cueClock, delayMs } = player.subtitles
+  const { transcriptLines, cueClock, delayMs } = player.subtitles
+  const isLoading = !player.media || player.subtitles.isLoading
   const isSearching = query !== null
-  const activeQuery = useDeferredValue(query?.trim() ?? '')
-  const allLines = useMemo(() => cueIndex ? createTranscript(cueIndex.cues) : [], [cueIndex])
-  const lines = useMemo(() => searchTranscript(allLines, activeQuery), [activeQuery, allLines])
+  const { lines, query: activeQuery } = useTranscriptSearch(transcriptLines, query?.trim() ?? '')
   const closeSearch = () => onQueryChange(null)
 
   useBackHandler(closeSearch, isSearching)
@@ -51,8 +50,8 @@ export function TranscriptSection ({ player, actions, query, onQueryChange }) {
           />
           )
         : (
-          <SectionLabel label='Transcript' style={[styles.heading, cueIndex && styles.headingWithButton]}>
-            {cueIndex && <IconButton icon={Search} size={18} color='textSecondary' label='Search transcript' onPress={() => onQueryChange('')} />}
+          <SectionLabel label='Transcript' style={[styles.heading, lines && styles.headingWithButton]}>
+            {lines && <IconButton icon={Search} size={18} color='textSecondary' label='Search transcript' onPress={() => onQueryChange('')} />}
           </SectionLabel>
           )}
       {activeQuery !== '' && (
@@ -60,9 +59,8 @@ export function TranscriptSection ({ player, actions, query, onQueryChange }) {
           {lines.length === 0 ? 'No line has these words.' : formatCount(lines.length, 'line')}
         </Text>
       )}
-      {cueIndex
-        ? <TranscriptList key={activeQuery} lines={lines} query={activeQuery} cueClock={cueClock} delayMs={delayMs} onSelect={seekToLine} />
-        : <TranscriptPlaceholder player={player} actions={actions} />}
+      {lines && <TranscriptList key={activeQuery} lines={lines} query={activeQuery} cueClock={cueClock} delayMs={delayMs} onSelect={seekToLine} />}
+      {!lines && (isLoading ? <TranscriptSkeleton /> : <TranscriptEmptyState player={player} actions={actions} />)}
     </View>
   )
 }

@@ -1,14 +1,11 @@
-// Stands in for the transcript while it loads, or says why there is none and how to get one.
+// Says why there is no transcript, and how to get one.
 
 import Plus from 'lucide-react-native/icons/plus'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet } from 'react-native'
 
 import { Button } from '#src/components/common/button.js'
-import { Skeleton } from '#src/components/common/skeleton.js'
 import { Text } from '#src/components/common/text.js'
 import { spacing } from '#src/styles/spacing.js'
-
-const SKELETON_WIDTHS = ['58%', '74%', '46%', '66%']
 
 function describeAbsence ({ tracks, subtitles }) {
   if (subtitles.error) return { title: 'Unreadable subtitles', message: subtitles.error.userMessage }
@@ -17,17 +14,7 @@ function describeAbsence ({ tracks, subtitles }) {
   return { title: 'No subtitles', message: 'Load a subtitle file to read along and search.' }
 }
 
-export function TranscriptPlaceholder ({ player, actions }) {
-  if (!player.media || player.subtitles.isLoading) {
-    return (
-      <View style={styles.skeleton}>
-        {SKELETON_WIDTHS.map(width => (
-          <View key={width} style={styles.skeletonLine}><Skeleton width={36} height={12} /><Skeleton width={width} height={14} /></View>
-        ))}
-      </View>
-    )
-  }
-
+export function TranscriptEmptyState ({ player, actions }) {
   const { title, message } = describeAbsence(player)
   const { openSheet, loadSubtitle } = actions
   const hasSubtitleFiles = player.tracks.subtitleTracks.some(track => track.subtitle)
@@ -43,8 +30,6 @@ export function TranscriptPlaceholder ({ player, actions }) {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { flex: 1, overflow: 'hidden' },
-  skeletonLine: { height: 44, flexDirection: 'row', alignItems: 'center', gap: spacing.lg, paddingHorizontal: spacing.page },
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
   title: { textAlign: 'center', textTransform: 'uppercase' },
   message: { maxWidth: 320, marginBottom: spacing.xs, textAlign: 'center' }
