@@ -24,14 +24,15 @@ export function moveQueueEntry (queue, fromIndex, toIndex) {
 
 // Fisher-Yates over every other file, so that each one plays once after the current file.
 export function shuffleQueue (queue, getRandom) {
-  const otherIds = queue.fileIds.filter((_, index) => index !== queue.index)
+  const otherIds = [...queue.fileIds]
+  const currentIds = otherIds.splice(queue.index, 1)
   for (let index = otherIds.length - 1; index > 0; index--) {
     const swapIndex = Math.floor(getRandom() * (index + 1))
     const fileId = otherIds[index]
     otherIds[index] = otherIds[swapIndex]
     otherIds[swapIndex] = fileId
   }
-  return { fileIds: [queue.fileIds[queue.index], ...otherIds], index: 0, unshuffledFileIds: queue.unshuffledFileIds ?? queue.fileIds }
+  return { fileIds: currentIds.concat(otherIds), index: 0, unshuffledFileIds: queue.unshuffledFileIds ?? queue.fileIds }
 }
 
 export function unshuffleQueue (queue) {
@@ -42,12 +43,13 @@ export function unshuffleQueue (queue) {
 export function removeFromQueue (queue, removedFileIds) {
   const removedIds = new Set(removedFileIds)
   const isKept = fileId => !removedIds.has(fileId)
-  const fileIds = queue.fileIds.filter(isKept)
+  const earlierIds = queue.fileIds.slice(0, queue.index).filter(isKept)
+  const fileIds = earlierIds.concat(queue.fileIds.slice(queue.index).filter(isKept))
   if (fileIds.length === queue.fileIds.length) return queue
   if (fileIds.length === 0) return null
   return {
     fileIds,
-    index: queue.fileIds.slice(0, queue.index).filter(isKept).length % fileIds.length,
+    index: earlierIds.length % fileIds.length,
     unshuffledFileIds: queue.unshuffledFileIds?.filter(isKept) ?? null
   }
 }

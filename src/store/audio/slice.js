@@ -36,8 +36,9 @@ export const audioSlice = createSlice({
     queueOpened (state, { payload: { source, queue } }) {
       Object.assign(state, { source, queue })
     },
+    // Immer does not descend into a frozen object, which saves a pass over every file id.
     queueChanged (state, { payload: queue }) {
-      state.queue = queue
+      state.queue = Object.freeze(queue)
     },
     // Precedes trackSelected, which has to wait for the file's record.
     queueIndexSelected (state, { payload: { index, isPaused } }) {
@@ -74,7 +75,7 @@ export const audioSlice = createSlice({
       else Object.assign(state, { status: 'cued', startPositionMs: positionMs, seekRequest: null })
     },
     shuffleToggled (state, { payload: queue }) {
-      Object.assign(state, { queue, isShuffled: !state.isShuffled })
+      Object.assign(state, { queue: Object.freeze(queue), isShuffled: !state.isShuffled })
     },
     cycleRepeatMode (state) {
       state.repeatMode = NEXT_REPEAT_MODES[state.repeatMode]
