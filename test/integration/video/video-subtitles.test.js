@@ -5,6 +5,7 @@ import { SubtitleOverlay } from '#src/components/video/stage/subtitle-overlay.js
 import { TranscriptLine } from '#src/components/video/transcript/transcript-line.js'
 import { renameItem } from '#src/core/library/rename-item.js'
 import { saveSubtitleSettings } from '#src/core/subtitles/subtitle-settings.js'
+import { selectToasts } from '#src/store/toasts.js'
 import { LOAD_EVENT, pressButton, renderVideoPlayer } from '#test/support/render-video-player.js'
 import { createAssScript, createSrt } from '#test/support/subtitle-fixtures.js'
 
@@ -50,8 +51,13 @@ describe('a progress event', () => {
 })
 
 test('a file that fails to parse shows a toast and playback continues', async () => {
-  const { engine } = await renderVideoPlayer({ files: [VIDEO, { name: 'Film.srt', content: 'Not subtitles' }] })
-  expect(await screen.findByText('Can’t read Film.srt. No subtitles were found in it.')).toBeTruthy()
+  // A toast expires in real time, so on a slow machine it can be gone before the screen is read.
+  const toastMessages = new Set()
+  function prepare ({ store }) {
+    store.subscribe(() => selectToasts(store.getState()).forEach(toast => toastMessages.add(toast.message)))
+  }
+  const { engine } = await renderVideoPlayer({ files: [VIDEO, { name: 'Film.srt', content: 'Not subtitles' }], prepare })
+  expect([...toastMessages]).toEqual(['Can’t read Film.srt. No subtitles were found in it.'])
   expect(engine.props).toMatchObject({ isPaused: false, textTrackId: -1 })
 })
 
