@@ -3,7 +3,8 @@
 const ROLES = [
   { id: 'commentary', label: 'Commentary', pattern: /\bcommentary\b/i },
   { id: 'description', label: 'Audio description', pattern: /\b(?:audio description|descriptive)\b/i },
-  { id: 'forced', label: 'Forced', pattern: /\b(?:forced|foreign|signs)\b/i },
+  // "Dialogue + Signs" and "Non-forced" are complete tracks.
+  { id: 'forced', label: 'Forced', pattern: /^(?!.*\b(?:full|dialogue|non.?forced)\b).*\b(?:forced|foreign|signs)\b/i },
   { id: 'sdh', label: 'SDH', pattern: /\b(?:sdh|cc|hearing.impaired)\b/i }
 ]
 

@@ -34,6 +34,10 @@ test('takes the forced role from the container flag', () => {
   expect(track).toMatchObject({ label: 'Français · Forced', role: 'forced', detail: 'Built in' })
 })
 
+test.each([['Signs & Songs', 'forced'], ['Dialogue + Signs', null], ['Full (with signs)', null], ['Non-Forced', null]])('gives the title %j the role %s', (title, expectedRole) => {
+  expect(describeSubtitleTracks({ subtitles: [], engineTracks: toEngineTracks([`${title} - [English]`]), tagTracks: [] })[0].role).toBe(expectedRole)
+})
+
 test('labels a subtitle file without a language by its name', () => {
   const subtitles = [{ file: { id: 'a', name: 'Film.srt', extension: 'srt' }, language: null, role: null, title: null }]
   expect(describeSubtitleTracks({ subtitles, engineTracks: [], tagTracks: [] })[0]).toMatchObject({ label: 'Film', detail: 'SRT file' })
