@@ -86,7 +86,7 @@ test('the row shows the progress after leaving the player', async () => {
   expect(await getRow(page, EPISODE_1).getAttribute('aria-label')).toContain('1 min left')
 })
 
-test('carries the tracks to episode 2 by language', async () => {
+test('episode 2 inherits the tracks by language', async () => {
   const page = await openEpisodeAt(12_500)
   await chooseTrack(page, /^Audio:/, 'Norsk')
   await chooseTrack(page, /^Subtitles:/, 'Norsk, Built in')

@@ -23,7 +23,7 @@ async function openNewFile (page, file, status) {
   await waitForStatus(page, status)
 }
 
-const afterPlaying = (...buttonNames) => async page => {
+const playAndTap = (...buttonNames) => async page => {
   await playAlbumTrack(page)
   for (const name of buttonNames) await tapButton(page, name)
 }
@@ -33,11 +33,11 @@ const EMPTY_LIBRARY = { library: 'empty' }
 export const scenes = [
   { name: 'playing', arrange: playAlbumTrack },
   { name: 'landscape', options: { viewport: { width: 844, height: 390 } }, arrange: playAlbumTrack },
-  { name: 'paused-with-options', arrange: afterPlaying('Pause', 'Shuffle off', 'Repeat off', /^Sleep timer/, '30 minutes') },
-  { name: 'speed', arrange: afterPlaying(/^Speed/) },
-  { name: 'sleep-timer', arrange: afterPlaying(/^Sleep timer/) },
-  { name: 'menu', arrange: afterPlaying('More actions') },
-  { name: 'mini-player', arrange: afterPlaying('Minimize player') },
+  { name: 'paused-with-options', arrange: playAndTap('Pause', 'Shuffle off', 'Repeat off', /^Sleep timer/, '30 minutes') },
+  { name: 'speed', arrange: playAndTap(/^Speed/) },
+  { name: 'sleep-timer', arrange: playAndTap(/^Sleep timer/) },
+  { name: 'menu', arrange: playAndTap('More actions') },
+  { name: 'mini-player', arrange: playAndTap('Minimize player') },
   {
     name: 'loading',
     async arrange (page) {
@@ -57,6 +57,11 @@ export const scenes = [
     name: 'no-cover-art',
     options: EMPTY_LIBRARY,
     arrange: page => openNewFile(page, { name: 'Interview with the harbour master, second take.wav', content: createWav({ durationMs: 95_000 }) }, 'loaded')
+  },
+  {
+    name: 'non-latin-tags',
+    options: EMPTY_LIBRARY,
+    arrange: page => openNewFile(page, { name: 'Track 01.wav', content: createWav({ durationMs: 95_000, title: '夜の港 Ночная гавань', artist: 'أوركسترا الميناء الشمالي' }) }, 'loaded')
   },
   { name: 'ended', options: EMPTY_LIBRARY, arrange: page => openNewFile(page, { name: 'Voice memo.wav', content: createWav({ durationMs: 2000 }) }, 'ended') },
   { name: 'failed', options: EMPTY_LIBRARY, arrange: page => openNewFile(page, { name: 'Damaged.flac', content: 'not audio' }, 'failed') }

@@ -1,8 +1,10 @@
 // Every state of the video player.
 
+import { createWav } from '#dev/automation/create-wav.js'
 import { seedFiles } from '#dev/automation/files.js'
 import { browseTo, getRow } from '#dev/automation/organize.js'
 import { pauseAt, tapButton } from '#dev/automation/video.js'
+import { createSrt } from '#test/support/subtitle-fixtures.js'
 
 const EPISODE_1 = 'Northern Light S01E01.mkv'
 const EPISODE_2 = 'Northern Light S01E02.mkv'
@@ -23,6 +25,12 @@ async function showEnd (page) {
   await pauseAt(page, 39_000)
   await tapButton(page, 'Play')
   await page.getByRole('button', { name: 'Play next' }).waitFor()
+}
+
+// A landscape window is in full screen already.
+function showFullScreen (page) {
+  const { width, height } = page.viewportSize()
+  return showEpisode(...width > height ? [] : ['Full screen'])(page)
 }
 
 async function showLoading (page) {
@@ -49,7 +57,7 @@ export const scenes = [
   { name: 'landscape-sheet', options: LANDSCAPE, arrange: showEpisode(/^Subtitles:/) },
   { name: 'landscape-locked', options: LANDSCAPE, arrange: showEpisode('Lock controls') },
   { name: 'landscape-ended', options: LANDSCAPE, arrange: showEnd },
-  { name: 'full-screen', options: PORTRAIT, arrange: showEpisode('Full screen') },
+  { name: 'full-screen', arrange: showFullScreen },
   {
     name: 'transcript-search',
     options: PORTRAIT,
@@ -70,6 +78,25 @@ export const scenes = [
     }
   },
   { name: 'no-subtitles', arrange: page => getRow(page, 'Coast at dusk.mp4').tap().then(() => pauseAt(page, 1000)) },
+  {
+    name: 'audio-only',
+    async arrange (page) {
+      await seedFiles(page, [{ name: 'Lecture.mp4', content: createWav({ durationMs: 95_000 }) }])
+      await getRow(page, 'Lecture.mp4').tap()
+      await page.getByTestId('no-cover-art').waitFor()
+    }
+  },
+  {
+    name: 'long-names',
+    async arrange (page) {
+      const stem = '北の灯台 Северный маяк, the extended festival cut with commentary'
+      const content = createSrt([[0, 60_000, '{\\an8}<i>المنارة الشمالية</i>'], [0, 60_000, '- この風では、夜明けまでに灯台へ着くのは無理だ。\n- <b>Тогда понесём лампу сами.</b>']])
+      await seedFiles(page, [{ path: CLIP_PATH, name: `${stem}.mp4` }, { name: `${stem}.pt-BR.sdh.srt`, content }])
+      await getRow(page, `${stem}.mp4`).tap()
+      await pauseAt(page, 1000)
+      await page.getByTestId('subtitle-cue').first().waitFor()
+    }
+  },
   {
     name: 'unreadable-subtitles',
     async arrange (page) {

@@ -6,33 +6,20 @@ import Moon from 'lucide-react-native/icons/moon'
 import { StyleSheet, View } from 'react-native'
 import { useDispatch } from 'react-redux'
 
-import { Icon } from '#src/components/common/icon.js'
 import { Sheet } from '#src/components/common/sheet.js'
-import { Text } from '#src/components/common/text.js'
-import { Touchable } from '#src/components/common/touchable.js'
 import { useOverlays } from '#src/components/overlay/use-overlays.js'
+import { OptionButton } from '#src/components/player/option-button.js'
 import { SpeedOptions } from '#src/components/player/speed-options.js'
 import { formatRate } from '#src/core/player/playback-rates.js'
 import { setAudioRate, setSleepTimer } from '#src/store/audio/slice.js'
 import { startSleepTimer } from '#src/store/audio/thunks.js'
 import { spacing } from '#src/styles/spacing.js'
-import { MAX_BAR_FONT_SCALE } from '#src/styles/typography.js'
 
 const SLEEP_MINUTE_COUNTS = [5, 15, 30, 45, 60]
 
 function describeSleepTimer (sleepTimer) {
   if (!sleepTimer) return undefined
-  return sleepTimer.type === 'endOfTrack' ? 'Stops after this track' : `Stops at ${dayjs(sleepTimer.deadlineAt).format('HH:mm')}`
-}
-
-function OptionButton ({ icon, text, isActive, ...touchableProps }) {
-  const color = isActive ? 'accent' : 'textSecondary'
-  return (
-    <Touchable style={styles.button} {...touchableProps}>
-      <Icon icon={icon} size={18} color={color} />
-      <Text variant='secondary' color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.text}>{text}</Text>
-    </Touchable>
-  )
+  return sleepTimer.type === 'endOfTrack' ? 'After this track' : `Stops at ${dayjs(sleepTimer.deadlineAt).format('HH:mm')}`
 }
 
 export function PlaybackOptions ({ rate, sleepTimer }) {
@@ -58,12 +45,13 @@ export function PlaybackOptions ({ rate, sleepTimer }) {
 
   return (
     <View style={styles.options}>
-      <OptionButton icon={Gauge} label={`Speed, ${formatRate(rate)}`} text={formatRate(rate)} isActive={rate !== 1} onPress={chooseRate} />
+      <OptionButton icon={Gauge} label={`Speed, ${formatRate(rate)}`} value={formatRate(rate)} color={rate === 1 ? 'textSecondary' : 'accent'} onPress={chooseRate} />
       <OptionButton
+        canShrink
         icon={Moon}
         label={`Sleep timer, ${sleepDescription ?? 'off'}`}
-        text={sleepDescription ?? 'Sleep timer'}
-        isActive={sleepTimer !== null}
+        value={sleepDescription ?? 'Sleep timer'}
+        color={sleepTimer ? 'accent' : 'textSecondary'}
         onPress={chooseSleepTimer}
       />
     </View>
@@ -71,7 +59,5 @@ export function PlaybackOptions ({ rate, sleepTimer }) {
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.lg, paddingHorizontal: spacing.xl },
-  button: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flexShrink: 1 }
+  options: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: spacing.lg }
 })

@@ -21,6 +21,7 @@ import { useGetQueueEntryQuery } from '#src/store/audio/endpoints.js'
 import { moveUpcomingFile, removeQueuedFiles, selectQueueIndex } from '#src/store/audio/queue-thunks.js'
 import { createStyles } from '#src/styles/create-styles.js'
 import { sizes, spacing } from '#src/styles/spacing.js'
+import { MAX_BAR_FONT_SCALE } from '#src/styles/typography.js'
 
 export const QueueRow = memo(function QueueRow ({ fileId, queueIndex, isFirst, isLast }) {
   const styles = useStyles()
@@ -45,9 +46,9 @@ export const QueueRow = memo(function QueueRow ({ fileId, queueIndex, isFirst, i
   return (
     <View testID='queue-row' style={styles.row}>
       <Touchable label={`Play ${title}`} feedback='highlight' onPress={() => dispatch(selectQueueIndex(queueIndex))} style={styles.track}>
-        <Text color='textTertiary'>{String(queueIndex + 1).padStart(2, '0')}</Text>
+        <Text color='textTertiary' maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>{String(queueIndex + 1).padStart(2, '0')}</Text>
         <Text numberOfLines={2} style={styles.title}>{title}</Text>
-        <Text variant='meta'>{duration}</Text>
+        <Text variant='meta' maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>{duration}</Text>
       </Touchable>
       <IconButton icon={Ellipsis} size={18} color='textTertiary' label={`Queue actions for ${title}`} onPress={openMenu} />
       <DragHandle label={`Reorder ${title}`} onActivate={openMenu} />
@@ -65,5 +66,5 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface
   },
   track: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingLeft: spacing.xl, paddingVertical: spacing.sm },
-  title: { flex: 1 }
+  title: { flex: 1, minWidth: 0 }
 }))

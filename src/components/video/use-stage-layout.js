@@ -12,11 +12,10 @@ const MAX_STAGE_FRACTION = 0.45
 // Leaves room for results between the picture and the keyboard.
 const SEARCHING_STAGE_FRACTION = 0.2
 
-export function useStageLayout ({ videoSize, isFullScreenRequested, isSearching, isSheetOpen }) {
+export function useStageLayout ({ videoSize, isFullScreen, isSearching, isSheetOpen }) {
   const { width, height } = useWindowDimensions()
   const insets = useSafeAreaInsets()
   const isLandscape = width > height
-  const isFullScreen = isLandscape || isFullScreenRequested
   const aspectRatio = videoSize.width > 0 && videoSize.height > 0 ? videoSize.width / videoSize.height : DEFAULT_ASPECT_RATIO
 
   const maxInlineHeight = height * (isSearching ? SEARCHING_STAGE_FRACTION : MAX_STAGE_FRACTION)
@@ -30,5 +29,5 @@ export function useStageLayout ({ videoSize, isFullScreenRequested, isSearching,
     return isLandscape ? { width: width - SIDE_PANEL_WIDTH - insets.right, height } : { width, height: height - sheetHeight }
   }
 
-  return { isLandscape, isFullScreen, aspectRatio, stageSize: getStageSize(), sheetHeight }
+  return { isLandscape, aspectRatio, stageSize: getStageSize(), sheetHeight }
 }

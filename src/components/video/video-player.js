@@ -2,7 +2,6 @@
 // The stage keeps its position in the tree in both layouts, so that rotating does not restart the engine.
 
 import { useState } from 'react'
-import { StatusBar } from 'react-native'
 
 import { Page } from '#src/components/layout/page.js'
 import { useOverlays } from '#src/components/overlay/use-overlays.js'
@@ -25,19 +24,19 @@ import { TrackSheet } from './tracks/track-sheet.js'
 import { TranscriptSection } from './transcript/transcript-section.js'
 import { useStageLayout } from './use-stage-layout.js'
 
-export function VideoPlayer ({ file, listing, setup, preferences, onPreferencesChange, onOpenVideo, onFailure }) {
+export function VideoPlayer ({ file, listing, setup, preferences, isFullScreen, onPreferencesChange, onOpenVideo, onFailure }) {
   const { present } = useOverlays()
   const player = useVideoPlayer({ file, setup, preferences })
   const sequence = useVideoSequence({ file, listing })
   const { media, playback, tracks } = player
+  const { isLocked, isFullScreenRequested } = preferences
   const [sheetTab, setSheetTab] = useState(null)
-  const [isLocked, setIsLocked] = useState(false)
   const [transcriptQuery, setTranscriptQuery] = useState(null)
 
   const isSearching = transcriptQuery !== null && Boolean(player.subtitles.cueIndex)
-  const { isLandscape, isFullScreen, aspectRatio, stageSize, sheetHeight } = useStageLayout({
+  const { isLandscape, aspectRatio, stageSize, sheetHeight } = useStageLayout({
     videoSize: media?.videoSize ?? file,
-    isFullScreenRequested: preferences.isFullScreen || isLocked,
+    isFullScreen,
     isSearching,
     isSheetOpen: sheetTab !== null
   })
@@ -46,12 +45,12 @@ export function VideoPlayer ({ file, listing, setup, preferences, onPreferencesC
 
   function setFullScreen (isEnabled) {
     visibility.showControls()
-    onPreferencesChange({ isFullScreen: isEnabled, orientation: isEnabled && aspectRatio > 1 ? 'landscape' : null })
+    onPreferencesChange({ isFullScreenRequested: isEnabled, orientation: isEnabled && aspectRatio > 1 ? 'landscape' : null })
   }
 
   function setLocked (isEnabled) {
     visibility.showControls()
-    setIsLocked(isEnabled)
+    onPreferencesChange({ isLocked: isEnabled })
   }
 
   // The track sheet closes meanwhile, because a rotation would mount it again above the picker.
@@ -75,17 +74,17 @@ export function VideoPlayer ({ file, listing, setup, preferences, onPreferencesC
   }
   const controlProps = { player, preferences, actions }
 
-  useBackHandler(() => isLocked ? visibility.showControls() : setFullScreen(false), isLocked || preferences.isFullScreen)
+  useBackHandler(() => isLocked ? visibility.showControls() : setFullScreen(false), isLocked || isFullScreenRequested)
 
   return (
     <Page edges={isFullScreen ? [] : undefined}>
-      {isFullScreen && <StatusBar hidden animated />}
       {!isFullScreen && <VideoHeader {...controlProps} />}
       <VideoStage
         player={player}
         size={stageSize}
         fitMode={preferences.fitMode}
         aspectRatio={aspectRatio}
+        isFullScreen={isFullScreen}
         hasControls={hasOverlayControls}
         onFailure={onFailure}
       >

@@ -1,6 +1,7 @@
-// The video viewer. It stays mounted from one episode to the next, and holds what carries over.
+// The video viewer. It stays mounted from one episode to the next, and holds what they share.
 
 import { useEffect, useEffectEvent, useState } from 'react'
+import { StatusBar, useWindowDimensions } from 'react-native'
 import { useNavigate } from 'react-router-native'
 
 import { PlayerScope } from '#src/components/common/player-scope.js'
@@ -11,10 +12,10 @@ import { useVideoSetup } from '#src/hooks/video/use-video-setup.js'
 
 import { VideoPlayer } from './video-player.js'
 
-const DEFAULT_PREFERENCES = { rate: 1, fitMode: 'fit', isFullScreen: false, orientation: null }
+const DEFAULT_PREFERENCES = { rate: 1, fitMode: 'fit', isFullScreenRequested: false, isLocked: false, orientation: null }
 
-function VideoLoader ({ position, carriedChoices, ...playerProps }) {
-  const { setup, error } = useVideoSetup({ file: playerProps.file, position, carriedChoices })
+function VideoLoader ({ position, previousChoices, ...playerProps }) {
+  const { setup, error } = useVideoSetup({ file: playerProps.file, position, previousChoices })
 
   const reportFailure = useEffectEvent(playerProps.onFailure)
   useEffect(() => {
@@ -28,24 +29,28 @@ function VideoLoader ({ position, carriedChoices, ...playerProps }) {
 export function VideoViewer ({ file, listing, position, onFailure }) {
   const navigate = useNavigate()
   const [preferences, setPreferences] = useState(DEFAULT_PREFERENCES)
-  const [carriedChoices, setCarriedChoices] = useState(null)
-  useScreenOverrides(preferences)
+  const [previousChoices, setPreviousChoices] = useState(null)
+  const { width, height } = useWindowDimensions()
+  const isFullScreen = width > height || preferences.isFullScreenRequested || preferences.isLocked
+  useScreenOverrides({ orientation: preferences.orientation, isFullScreen })
 
   function openVideo (fileId, choices) {
-    setCarriedChoices(choices)
+    setPreviousChoices(choices)
     navigate(getViewerPath(fileId, { listing }), { replace: true })
   }
 
   // A rename or move keeps the stored path, and with it the player. Crossing the vault boundary changes it.
   return (
     <PlayerScope>
+      {isFullScreen && <StatusBar hidden animated />}
       <VideoLoader
         key={file.relativePath}
         file={file}
         listing={listing}
         position={position}
-        carriedChoices={carriedChoices}
+        previousChoices={previousChoices}
         preferences={preferences}
+        isFullScreen={isFullScreen}
         onPreferencesChange={changes => setPreferences(current => ({ ...current, ...changes }))}
         onOpenVideo={openVideo}
         onFailure={onFailure}

@@ -2,7 +2,7 @@
 
 import { getStemKey } from '#src/core/subtitles/subtitle-names.js'
 
-import { toCarriedChoice } from './track-preference.js'
+import { toInheritedChoice } from './track-preference.js'
 
 const MAX_NEIGHBOR_COUNT = 100
 
@@ -13,9 +13,9 @@ function getSeriesKey (name) {
   return digitIndex === -1 ? null : stemKey.slice(0, digitIndex).replace(/[\s._-]+/g, ' ')
 }
 
-// Returns { audio, subtitle }, each a choice or null. The video's own choice comes first, then `carriedChoices` from the
+// Returns { audio, subtitle }, each a choice or null. The video's own choice comes first, then `previousChoices` from the
 // video that played just before, then the latest choice for an episode of the same series in the same directory.
-export async function getTrackChoices (library, { videoFile, carriedChoices }) {
+export async function getTrackChoices (library, { videoFile, previousChoices }) {
   const rows = await library.database.query(
     `SELECT video_file_id, track_type, choice, name FROM track_choices CROSS JOIN files ON files.id = video_file_id
      WHERE directory_id = ? ORDER BY video_file_id = ? DESC, chosen_at DESC LIMIT ?`,
@@ -26,7 +26,7 @@ export async function getTrackChoices (library, { videoFile, carriedChoices }) {
     const typeRows = rows.filter(row => row.track_type === trackType)
     if (typeRows[0]?.video_file_id === videoFile.id) return JSON.parse(typeRows[0].choice)
     const seriesRow = typeRows.find(row => seriesKey !== null && getSeriesKey(row.name) === seriesKey)
-    return toCarriedChoice(carriedChoices?.[trackType] ?? (seriesRow ? JSON.parse(seriesRow.choice) : null))
+    return toInheritedChoice(previousChoices?.[trackType] ?? (seriesRow ? JSON.parse(seriesRow.choice) : null))
   }
   return { audio: findChoice('audio'), subtitle: findChoice('subtitle') }
 }

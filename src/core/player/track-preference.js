@@ -12,7 +12,7 @@ export function toTrackChoice (track) {
 }
 
 // A choice made for another video: its key means nothing here.
-export const toCarriedChoice = choice => choice && { ...choice, key: null }
+export const toInheritedChoice = choice => choice && { ...choice, key: null }
 
 // `criteria` is ordered by importance. Each one narrows the tracks, unless it would leave none.
 function findBestTrack (tracks, criteria) {

@@ -8,11 +8,11 @@ import { getResumePositionMs } from './resume-position.js'
 import { getTrackChoices } from './track-choices.js'
 
 // The position is read again here, because saving it does not refresh cached file records.
-export async function getVideoState (library, { videoFile, carriedChoices }) {
+export async function getVideoState (library, { videoFile, previousChoices }) {
   const storedFile = await getFile(library, { fileId: videoFile.id })
   return {
     resumePositionMs: getResumePositionMs(storedFile ?? videoFile),
-    trackChoices: await getTrackChoices(library, { videoFile, carriedChoices })
+    trackChoices: await getTrackChoices(library, { videoFile, previousChoices })
   }
 }
 

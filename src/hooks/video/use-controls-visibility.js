@@ -1,4 +1,4 @@
-// Whether the controls over the picture are shown. They hide after a few seconds of playback without a touch.
+// Whether the controls over the picture are shown. They hide after a few seconds of playback without a touch, and return on a pause.
 
 import { useEffect, useState } from 'react'
 
@@ -7,6 +7,11 @@ const HIDE_TIMEOUT_MS = 3500
 export function useControlsVisibility ({ canHide }) {
   // Each new object restarts the timeout.
   const [state, setState] = useState({ isVisible: true, isPinned: false })
+  const [previousCanHide, setPreviousCanHide] = useState(canHide)
+  if (canHide !== previousCanHide) {
+    setPreviousCanHide(canHide)
+    if (!canHide) setState({ ...state, isVisible: true })
+  }
 
   useEffect(() => {
     if (!canHide || !state.isVisible || state.isPinned) return

@@ -15,7 +15,7 @@ export function useKeepAwake (isPlaying) {
 }
 
 // `orientation` is null to follow the system. The brightness is changed by a gesture and only restored here.
-export function useScreenOverrides ({ orientation }) {
+export function useScreenOverrides ({ orientation, isFullScreen }) {
   const { screenControls } = usePlatform()
 
   useEffect(() => {
@@ -23,6 +23,12 @@ export function useScreenOverrides ({ orientation }) {
     screenControls.setOrientation(orientation)
     return () => { screenControls.setOrientation(null) }
   }, [orientation, screenControls])
+
+  useEffect(() => {
+    if (!isFullScreen) return
+    screenControls.setImmersive(true)
+    return () => { screenControls.setImmersive(false) }
+  }, [isFullScreen, screenControls])
 
   useEffect(() => () => { screenControls.setBrightness(null) }, [screenControls])
 }

@@ -1,12 +1,12 @@
 // The transport state of one video. The position is in `clock`, outside React state.
 
 import { useCallback, useEffect, useState } from 'react'
-import { useDispatch } from 'react-redux'
+import { useDispatch, useSelector } from 'react-redux'
 
 import { createPlaybackClock } from '#src/core/player/playback-clock.js'
 import { usePage } from '#src/hooks/use-page.js'
 import { usePlatform } from '#src/hooks/use-platform.js'
-import { pauseAudio } from '#src/store/audio/slice.js'
+import { pauseAudio, selectAudio } from '#src/store/audio/slice.js'
 
 export const SKIP_MS = 10_000
 
@@ -17,6 +17,7 @@ export function useVideoPlayback ({ startPositionMs, durationMs }) {
   const dispatch = useDispatch()
   const { appState } = usePlatform()
   const { isFocused } = usePage()
+  const isAudioPaused = useSelector(state => selectAudio(state).isPaused)
   const [clock] = useState(() => createPlaybackClock({ positionMs: startPositionMs, durationMs }))
   const [state, setState] = useState(() => restartEngine({ engineKey: 0 }, startPositionMs))
   const isPlaying = !state.isPaused && isFocused
@@ -48,9 +49,10 @@ export function useVideoPlayback ({ startPositionMs, durationMs }) {
     if (appStateName === 'background') pause()
   }), [appState, pause])
 
+  // A headphone button can resume the audio player at any time.
   useEffect(() => {
-    if (isPlaying) dispatch(pauseAudio())
-  }, [dispatch, isPlaying])
+    if (isPlaying && !isAudioPaused) dispatch(pauseAudio())
+  }, [dispatch, isAudioPaused, isPlaying])
 
   return { ...state, clock, isPlaying, pause, seekTo, skipBy, togglePlayback, handleEnd }
 }

@@ -18,9 +18,9 @@ function createSetup ({ resumePositionMs, trackChoices }, subtitles, position) {
 }
 
 // Returns { setup, error }. The setup is kept in state, because locking the vault empties the query cache.
-export function useVideoSetup ({ file, position, carriedChoices }) {
+export function useVideoSetup ({ file, position, previousChoices }) {
   const [setup, setSetup] = useState(null)
-  const stateQuery = useGetVideoStateQuery(setup ? skipToken : { videoFile: file, carriedChoices })
+  const stateQuery = useGetVideoStateQuery(setup ? skipToken : { videoFile: file, previousChoices })
   const subtitlesQuery = useListSubtitlesQuery(setup ? skipToken : { videoFile: file })
   if (!setup && stateQuery.data && subtitlesQuery.data) setSetup(createSetup(stateQuery.data, subtitlesQuery.data, position))
   return { setup, error: stateQuery.error ?? subtitlesQuery.error }

@@ -57,5 +57,7 @@ export function useVideoTracks ({ file, media, initialChoices, initialSubtitles 
     reportFailure(saveSubtitleSettings({ subtitleFileId: subtitle.file.id, ...settings }))
   }
 
-  return { choices, audioTracks, audioTrack, subtitleTracks, subtitleTrack, subtitle, chooseTrack, updateSubtitleSettings }
+  const hasVideoTrack = media?.videoSize?.width > 0 || tagTracks.some(track => track.type === 'video')
+
+  return { hasVideoTrack, choices, audioTracks, audioTrack, subtitleTracks, subtitleTrack, subtitle, chooseTrack, updateSubtitleSettings }
 }

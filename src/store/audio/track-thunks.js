@@ -17,7 +17,7 @@ const loadTrackDetails = file => async (dispatch, getState, { library }) => {
     loadAudioTags(library, { file }).catch(createWarningHandler('loadAudioTags')),
     loadCoverArtPath(library, { file }).catch(createWarningHandler('loadCoverArtPath'))
   ])
-  dispatch(trackDetailsLoaded({ fileId: file.id, tags: tags ?? null, coverArtPath: coverArtPath ?? null }))
+  dispatch(trackDetailsLoaded({ fileId: file.id, tags: tags ?? {}, coverArtPath: coverArtPath ?? null }))
 }
 
 export const selectTrack = (file, { isPaused = false, wasOpenedByUser = false } = {}) => dispatch => {

@@ -1,5 +1,6 @@
 // Queries and mutations of the video player.
 
+import { loadCoverArtPath } from '#src/core/player/audio-tags.js'
 import { saveTrackChoice } from '#src/core/player/track-choices.js'
 import { getVideoState, readTagTracks } from '#src/core/player/video-state.js'
 import { linkSubtitle } from '#src/core/subtitles/link-subtitle.js'
@@ -17,6 +18,7 @@ export const videoApi = api.enhanceEndpoints({ addTagTypes: ['SubtitleLinks'] })
   endpoints: build => ({
     getVideoState: build.query(defineUncachedQuery(getVideoState, KEYED_BY_FILE_ID)),
     getTagTracks: build.query(defineUncachedQuery(readTagTracks, KEYED_BY_FILE_ID)),
+    getCoverArtPath: build.query(defineUncachedQuery(loadCoverArtPath)),
     listSubtitles: build.query(defineUncachedQuery(listSubtitles, { providesTags: ['Items', 'SubtitleLinks'] })),
     listLoadableSubtitles: build.query(defineUncachedQuery(listLoadableSubtitles, { providesTags: ['Items'] })),
 
@@ -27,6 +29,7 @@ export const videoApi = api.enhanceEndpoints({ addTagTypes: ['SubtitleLinks'] })
 })
 
 export const {
+  useGetCoverArtPathQuery,
   useGetTagTracksQuery,
   useGetVideoStateQuery,
   useListLoadableSubtitlesQuery,

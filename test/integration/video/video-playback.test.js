@@ -5,12 +5,13 @@ import { getFile } from '#src/core/library/get-items.js'
 import { moveItems } from '#src/core/library/move-items.js'
 import { updateFileMetadata } from '#src/core/library/update-file-metadata.js'
 import { selectAudio } from '#src/store/audio/slice.js'
-import { playAudio } from '#src/store/audio/thunks.js'
+import { playAudio, resumeAudio } from '#src/store/audio/thunks.js'
 import { lockVault, unlockVault } from '#src/store/vault/thunks.js'
 import { createTestDirectory } from '#test/support/create-test-library.js'
 import { DURATION_MS, LOAD_EVENT, pressButton, renderVideoPlayer } from '#test/support/render-video-player.js'
 
 const FILM = [{ name: 'Film.mkv' }]
+const SONG = { name: 'Song.wav', content: createWav({ durationMs: 1000 }) }
 const EPISODES = [{ name: 'Show S01E01.mkv' }, { name: 'Show S01E02.mkv' }]
 
 test('saves the position during playback', async () => {
@@ -50,8 +51,38 @@ test('pauses the audio player', async () => {
     await store.dispatch(playAudio({ file: files[1] }))
     expect(selectAudio(store.getState()).isPaused).toBe(false)
   }
-  const { store } = await renderVideoPlayer({ files: [...FILM, { name: 'Song.wav', content: createWav({ durationMs: 1000 }) }], prepare })
+  const { store } = await renderVideoPlayer({ files: [...FILM, SONG], prepare })
   expect(selectAudio(store.getState()).isPaused).toBe(true)
+})
+
+test('pauses the audio player again when a remote command resumes it', async () => {
+  const { store } = await renderVideoPlayer({ files: [...FILM, SONG], prepare: ({ store, files }) => store.dispatch(playAudio({ file: files[1] })) })
+  await act(async () => store.dispatch(resumeAudio()))
+  expect(selectAudio(store.getState()).isPaused).toBe(true)
+})
+
+test('says "Audio only" until the engine reports a picture', async () => {
+  const { engine } = await renderVideoPlayer({ files: FILM })
+  await engine.emit('onLoad', { ...LOAD_EVENT, videoSize: undefined })
+  await screen.findByText('Audio only')
+  await engine.emit('onLoad', LOAD_EVENT)
+  expect(screen.queryByText('Audio only')).toBeNull()
+})
+
+test('hides the navigation bar only in full screen', async () => {
+  const { platform } = await renderVideoPlayer({ files: FILM })
+  await pressButton('Full screen')
+  expect(platform.screenControls.getState().isImmersive).toBe(true)
+  await pressButton('Exit full screen')
+  expect(platform.screenControls.getState().isImmersive).toBe(false)
+})
+
+test('shows the hidden full-screen controls when the system pauses playback', async () => {
+  const { engine } = await renderVideoPlayer({ files: FILM })
+  await pressButton('Full screen')
+  await waitFor(() => expect(screen.queryAllByLabelText('Pause').length).toBe(0))
+  await engine.emit('onPlayingChange', false)
+  expect(screen.getByLabelText('Play')).toBeTruthy()
 })
 
 test('keeps the screen awake only while playing', async () => {
@@ -90,12 +121,13 @@ test('keeps playing a video outside the vault when the vault locks', async () =>
   expect(engine).toMatchObject({ mountCount: 1, props: { isPaused: false } })
 })
 
-test('offers the next episode at the end, and keeps the commentary and the speed', async () => {
+test.each([
+  ['the commentary', /^Audio:/, 'English · Commentary', { audioTrackId: 7 }],
+  ['the speed', /^Speed:/, '1.5×', { rate: 1.5 }]
+])('the next episode, offered at the end, keeps %s', async (_, buttonLabel, optionLabel, expectedProps) => {
   const { engine, files, library } = await renderVideoPlayer({ files: EPISODES })
-  await pressButton(/^Audio:/)
-  await pressButton('English · Commentary')
-  fireEvent.press(screen.getByRole('radio', { name: 'Speed' }))
-  fireEvent.press(screen.getByRole('radio', { name: '1.5×' }))
+  await pressButton(buttonLabel)
+  await pressButton(optionLabel)
   fireEvent.press(screen.getByTestId('scrim', { includeHiddenElements: true }))
   await engine.emit('onEnd')
 
@@ -103,5 +135,5 @@ test('offers the next episode at the end, and keeps the commentary and the speed
   await waitFor(() => expect(engine.props.path).toBe(library.paths.getFilePath(files[1])))
   await engine.emit('onLoad', { ...LOAD_EVENT, audioTracks: [{ id: 7, name: 'Commentary - [English]' }, { id: 8, name: 'Track 2 - [English]' }] })
 
-  expect(engine.props).toMatchObject({ audioTrackId: 7, rate: 1.5 })
+  expect(engine.props).toMatchObject(expectedProps)
 })

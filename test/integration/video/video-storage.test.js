@@ -90,10 +90,10 @@ test('a picked file that is not a subtitle file is not kept', async () => {
 describe('getTrackChoices', () => {
   const CHOICE = { key: 'embedded:1', language: 'ja' }
 
-  async function getAudioChoice (name, carriedChoices) {
+  async function getAudioChoice (name, previousChoices) {
     const { library, videoFile } = await createFixture()
     await saveTrackChoice(library, { videoFileId: videoFile.id, trackType: 'audio', choice: CHOICE })
-    return (await getTrackChoices(library, { videoFile: name ? await importTestFile(library, { name }) : videoFile, carriedChoices })).audio
+    return (await getTrackChoices(library, { videoFile: name ? await importTestFile(library, { name }) : videoFile, previousChoices })).audio
   }
 
   test('prefers the video\'s own choice', async () => {

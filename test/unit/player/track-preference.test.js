@@ -1,8 +1,8 @@
-import { selectAudioTrack, selectSubtitleTrack, toCarriedChoice, toTrackChoice } from '#src/core/player/track-preference.js'
+import { selectAudioTrack, selectSubtitleTrack, toInheritedChoice, toTrackChoice } from '#src/core/player/track-preference.js'
 
 const createTrack = (key, language, overrides) => ({ key, language, role: null, title: null, detail: '', isDefault: false, ...overrides })
 const createFileTrack = (key, language, overrides) => createTrack(key, language, { subtitle: {}, ...overrides })
-const carryTrack = track => toCarriedChoice(toTrackChoice(track))
+const createInheritedChoice = track => toInheritedChoice(toTrackChoice(track))
 const selectSubtitleKey = (tracks, options) => selectSubtitleTrack({ tracks, choice: null, audioLanguage: 'en', deviceLanguage: 'en', ...options })?.key ?? null
 
 describe('selectAudioTrack', () => {
@@ -12,12 +12,12 @@ describe('selectAudioTrack', () => {
     expect(selectAudioTrack({ tracks, choice: null }).key).toBe('b')
   })
 
-  test('carries a choice by language, not by key', () => {
-    expect(selectAudioTrack({ tracks, choice: carryTrack(createTrack('b', 'ja')) }).key).toBe('c')
+  test('inherits a choice by language, not by key', () => {
+    expect(selectAudioTrack({ tracks, choice: createInheritedChoice(createTrack('b', 'ja')) }).key).toBe('c')
   })
 
-  test('carries the commentary role', () => {
-    expect(selectAudioTrack({ tracks, choice: carryTrack(createTrack('c', 'ja', { role: 'commentary' })) }).key).toBe('a')
+  test('inherits the commentary role', () => {
+    expect(selectAudioTrack({ tracks, choice: createInheritedChoice(createTrack('c', 'ja', { role: 'commentary' })) }).key).toBe('a')
   })
 
   test('uses the key of a choice made for the same video', () => {
@@ -42,16 +42,16 @@ describe('selectSubtitleTrack', () => {
     expect(selectSubtitleKey([createTrack('a', 'en'), createTrack('b', 'en', { role: 'forced' })])).toBe('b')
   })
 
-  test('carries "off"', () => {
-    expect(selectSubtitleKey([createFileTrack('a', 'en')], { choice: carryTrack(null) })).toBeNull()
+  test('inherits "off"', () => {
+    expect(selectSubtitleKey([createFileTrack('a', 'en')], { choice: createInheritedChoice(null) })).toBeNull()
   })
 
   test('replaces missing SDH subtitles with ordinary ones of that language', () => {
     const tracks = [createTrack('a', 'de', { role: 'forced' }), createTrack('b', 'de')]
-    expect(selectSubtitleKey(tracks, { choice: carryTrack(createTrack('x', 'de', { role: 'sdh' })) })).toBe('b')
+    expect(selectSubtitleKey(tracks, { choice: createInheritedChoice(createTrack('x', 'de', { role: 'sdh' })) })).toBe('b')
   })
 
   test('stays off when forced subtitles were chosen and the video has none', () => {
-    expect(selectSubtitleKey([createFileTrack('a', 'de')], { choice: carryTrack(createTrack('x', 'de', { role: 'forced' })) })).toBeNull()
+    expect(selectSubtitleKey([createFileTrack('a', 'de')], { choice: createInheritedChoice(createTrack('x', 'de', { role: 'forced' })) })).toBeNull()
   })
 })

@@ -9,6 +9,7 @@ const toPublicTrack = ({ id, name }) => ({ id, name })
 // getProps returns the current MediaView props, callbacks included.
 export function createEngine ({ element, fileSystem, getProps, onTextTrackChange }) {
   let media = null
+  let videoSize
   let audioTrack
   let textTracks = []
   let appliedProps = {}
@@ -21,7 +22,7 @@ export function createEngine ({ element, fileSystem, getProps, onTextTrackChange
   const emitProgress = () => emit('onProgress', { positionMs, durationMs: media.durationMs })
   const emitLoad = () => emit('onLoad', {
     durationMs: media.durationMs,
-    videoSize: media.videoSize,
+    videoSize,
     audioTracks: media.audioTracks.map(toPublicTrack),
     textTracks: textTracks.map(toPublicTrack)
   })
@@ -92,6 +93,7 @@ export function createEngine ({ element, fileSystem, getProps, onTextTrackChange
     setPaused(getProps().isPaused)
     if (isLoaded) return
     isLoaded = true
+    if (element.videoWidth > 0) videoSize = { width: element.videoWidth, height: element.videoHeight }
     emitLoad()
     emitProgress()
     applyProps()

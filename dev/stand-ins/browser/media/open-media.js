@@ -45,7 +45,6 @@ async function loadMedia (fileSystem, path) {
   const blobsByTrack = new Map()
   return {
     durationMs,
-    videoSize: videoStream && { width: videoStream.width, height: videoStream.height },
     audioTracks,
     textTracks: listTracks(probe, 'subtitle').map(track => ({
       ...track,

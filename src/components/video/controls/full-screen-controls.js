@@ -9,21 +9,25 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { IconButton } from '#src/components/common/icon-button.js'
+import { OptionButton } from '#src/components/player/option-button.js'
 import { PlayButton } from '#src/components/player/play-button.js'
 import { Timeline } from '#src/components/player/timeline.js'
+import { formatResolution } from '#src/core/player/format-resolution.js'
 import { createStyles } from '#src/styles/create-styles.js'
 import { applyOpacity } from '#src/styles/palette.js'
 import { sizes, spacing } from '#src/styles/spacing.js'
 
-import { OptionButton } from './option-button.js'
 import { SkipButton } from './skip-button.js'
 import { TrackButtons } from './track-buttons.js'
 import { VideoHeader } from './video-header.js'
 
 export const FULL_SCREEN_FOOTER_HEIGHT = 2 * sizes.touchTarget
 
-// Names the class by width as well, since a 1920x800 film is 1080p.
-const formatResolution = ({ width, height }) => `${Math.max(Math.min(width, height), Math.round(Math.max(width, height) * 9 / 16))}p`
+// A narrow footer has no room for Previous and Next beside the track labels, so they join the transport.
+function SequenceButton (props) {
+  const styles = useStyles()
+  return <IconButton size={20} isDisabled={!props.onPress} style={styles.sequenceButton} {...props} />
+}
 
 export function FullScreenControls ({ player, preferences, actions, summary, visibility }) {
   const styles = useStyles()
@@ -40,14 +44,16 @@ export function FullScreenControls ({ player, preferences, actions, summary, vis
   return (
     <View onTouchStart={showControls} style={[styles.layer, { paddingTop: insets.top, paddingBottom: insets.bottom, paddingHorizontal: sideInset }]}>
       {!isEnded && (
-        <View style={styles.transport}>
+        <View style={[styles.transport, isWide && styles.wideTransport]}>
+          {!isWide && <SequenceButton icon={SkipBack} label='Previous video' onPress={openPrevious} />}
           <SkipButton isOverPicture onSkip={skipBy} />
           <PlayButton size={64} isPlaying={isPlaying} isLoading={!media} onPress={togglePlayback} />
           <SkipButton isOverPicture isForward onSkip={skipBy} />
+          {!isWide && <SequenceButton icon={SkipForward} label='Next video' onPress={openNext} />}
         </View>
       )}
       <VideoHeader player={player} preferences={preferences} actions={actions} subtitle={subtitle} style={styles.bar}>
-        {preferences.isFullScreen && <IconButton icon={Minimize} size={20} label='Exit full screen' onPress={() => setFullScreen(false)} />}
+        {preferences.isFullScreenRequested && <IconButton icon={Minimize} size={20} label='Exit full screen' onPress={() => setFullScreen(false)} />}
         <IconButton icon={LockOpen} size={20} label='Lock controls' onPress={() => setLocked(true)} />
       </VideoHeader>
       <View style={styles.bar}>
@@ -62,8 +68,8 @@ export function FullScreenControls ({ player, preferences, actions, summary, vis
             label={isFilling ? 'Fit to screen' : 'Fill screen'}
             onPress={toggleFitMode}
           />
-          {openPrevious && <OptionButton icon={SkipBack} value={isWide && 'Previous'} label='Previous video' onPress={openPrevious} />}
-          {openNext && <OptionButton icon={SkipForward} value={isWide && 'Next'} label='Next video' onPress={openNext} />}
+          {isWide && openPrevious && <OptionButton icon={SkipBack} value='Previous' label='Previous video' onPress={openPrevious} />}
+          {isWide && openNext && <OptionButton icon={SkipForward} value='Next' label='Next video' onPress={openNext} />}
         </View>
       </View>
     </View>
@@ -73,7 +79,9 @@ export function FullScreenControls ({ player, preferences, actions, summary, vis
 // `box-none` lets touches between the controls reach the gesture layer.
 const useStyles = createStyles(({ colors }) => ({
   layer: { ...StyleSheet.absoluteFill, justifyContent: 'space-between', pointerEvents: 'box-none' },
-  transport: { ...StyleSheet.absoluteFill, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 56, pointerEvents: 'box-none' },
+  transport: { ...StyleSheet.absoluteFill, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly', pointerEvents: 'box-none' },
+  wideTransport: { justifyContent: 'center', gap: 56 },
+  sequenceButton: { borderRadius: sizes.touchTarget / 2, backgroundColor: colors.scrim },
   // On Android, Gesture Handler passes a touch through a view without a background, which would also hide the controls.
   bar: { backgroundColor: applyOpacity(colors.surface, 0.01) },
   timeline: { paddingHorizontal: spacing.page },

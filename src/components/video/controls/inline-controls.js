@@ -6,11 +6,11 @@ import SkipForward from 'lucide-react-native/icons/skip-forward'
 import { StyleSheet, View } from 'react-native'
 
 import { IconButton } from '#src/components/common/icon-button.js'
+import { OptionButton } from '#src/components/player/option-button.js'
 import { PlayButton } from '#src/components/player/play-button.js'
 import { Timeline } from '#src/components/player/timeline.js'
 import { spacing } from '#src/styles/spacing.js'
 
-import { OptionButton } from './option-button.js'
 import { SkipButton } from './skip-button.js'
 import { TrackButtons } from './track-buttons.js'
 

@@ -5,9 +5,8 @@ import Captions from 'lucide-react-native/icons/captions'
 import CaptionsOff from 'lucide-react-native/icons/captions-off'
 import Gauge from 'lucide-react-native/icons/gauge'
 
+import { OptionButton } from '#src/components/player/option-button.js'
 import { formatRate } from '#src/core/player/playback-rates.js'
-
-import { OptionButton } from './option-button.js'
 
 export function TrackButtons ({ player, preferences, actions }) {
   const { media, tracks, subtitles } = player

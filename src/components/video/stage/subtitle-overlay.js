@@ -33,7 +33,7 @@ function CueText ({ cue, fontSize }) {
   )
 }
 
-export function SubtitleOverlay ({ cueIndex, cueClock, textScale, stageSize, letterboxHeight, bottomInset }) {
+export function SubtitleOverlay ({ cueIndex, cueClock, textScale, stageSize, letterboxHeight, insets }) {
   const styles = useStyles()
   // The time of the next change is constant until that change, and the same cues are active just before it.
   const nextChangeMs = usePlaybackClock(cueClock, ({ positionMs }) => findNextCueChangeMs(cueIndex, positionMs))
@@ -44,7 +44,7 @@ export function SubtitleOverlay ({ cueIndex, cueClock, textScale, stageSize, let
   const renderCue = cue => <CueText key={cue.text} cue={cue} fontSize={Math.round(baseFontSize * textScale)} />
 
   return (
-    <View style={[styles.overlay, { paddingTop: margin, paddingBottom: Math.max(margin, bottomInset) }]}>
+    <View style={[styles.overlay, { paddingTop: Math.max(margin, insets.top), paddingBottom: Math.max(margin, insets.bottom) }]}>
       <View style={styles.cues}>{cues.filter(cue => cue.isTop).map(renderCue)}</View>
       <View style={styles.cues}>{cues.filter(cue => !cue.isTop).map(renderCue)}</View>
     </View>
