@@ -81,6 +81,63 @@ test('a lock in the foreground waits for Unlock instead of prompting', async () 
   expect(await page.evaluate(() => window.sheaf.platform.authenticator.promptCount)).toBe(2)
 })
 
+describe('with an auto-lock delay', () => {
+  const getCover = () => page.getByTestId('vault-cover')
+
+  // The clock read on return stays pending until window.releaseClock().
+  async function returnFromBackground ({ elapsedMs }) {
+    await setAppState(page, 'background')
+    await page.evaluate(elapsedMs => {
+      const { monotonicClock } = window.sheaf.platform
+      const { getTimeMs } = monotonicClock
+      const released = new Promise(resolve => { window.releaseClock = resolve })
+      monotonicClock.advance(elapsedMs)
+      monotonicClock.getTimeMs = () => released.then(getTimeMs)
+    }, elapsedMs)
+    await setAppState(page, 'active')
+  }
+  const releaseClock = () => page.evaluate(() => window.releaseClock())
+
+  beforeEach(async () => {
+    await page.evaluate(() => window.sheaf.updateSettings({ autoLockSeconds: 60 }))
+    await openVault(page, [SECRET_FILE])
+    await chooseItemAction(page, SECRET_FILE.name, 'Info')
+    await getDialog(page).getByText('Kind').waitFor()
+  })
+
+  test('a cover hides pages and sheets until the elapsed time is known', async () => {
+    await returnFromBackground({ elapsedMs: 61_000 })
+    expect(await getCover().boundingBox()).toEqual({ x: 0, y: 0, ...page.viewportSize() })
+    expect(await page.evaluate(() => document.elementFromPoint(20, window.innerHeight - 100).dataset.testid)).toBe('vault-cover')
+    expect(await getDialog(page).count()).toBe(0)
+  })
+
+  test('after the delay, no vault name is on the page when the cover is removed', async () => {
+    await setUnlockResult(page, 'cancelled')
+    await returnFromBackground({ elapsedMs: 61_000 })
+    const uncoveredHtml = await getCover().evaluate(cover => new Promise(resolve => {
+      new MutationObserver(() => cover.isConnected || resolve(document.body.innerHTML)).observe(cover.parentNode, { childList: true })
+      window.releaseClock()
+    }))
+    expect(uncoveredHtml).not.toContain('zanzibar')
+  })
+
+  test('after the delay, the return shows the prompt', async () => {
+    await returnFromBackground({ elapsedMs: 61_000 })
+    await setUnlockResult(page, 'cancelled')
+    await releaseClock()
+    await page.getByText('Unlock was cancelled.').waitFor()
+    expect(await page.evaluate(() => window.sheaf.platform.authenticator.promptCount)).toBe(2)
+  })
+
+  test('within the delay, the return finds the sheet still open', async () => {
+    await returnFromBackground({ elapsedMs: 1000 })
+    await releaseClock()
+    await getCover().waitFor({ state: 'detached' })
+    expect(await getDialog(page).count()).toBe(1)
+  })
+})
+
 test('a file moves out of the vault', async () => {
   await openVault(page, [SECRET_FILE])
   await chooseItemAction(page, SECRET_FILE.name, 'Move out of vault')

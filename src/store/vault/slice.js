@@ -9,7 +9,8 @@ export const vaultSlice = createSlice({
     vaultUnlocked: state => ({ ...state, isUnlocked: true, lockedAt: null }),
     vaultLockScheduled: state => ({ ...state, isLockScheduled: true }),
     vaultLockCancelled: state => ({ ...state, isLockScheduled: false }),
-    vaultLocked: (state, { payload: lockedAt }) => ({ isUnlocked: false, isLockScheduled: false, lockedAt })
+    // A scheduled lock has no lockedAt: it may be applied on return, but it fell due while the user was away.
+    vaultLocked: (state, { payload: lockedAt }) => ({ isUnlocked: false, isLockScheduled: false, lockedAt: state.isLockScheduled ? null : lockedAt })
   }
 })
 

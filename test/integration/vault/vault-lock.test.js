@@ -1,6 +1,6 @@
 import { IDLE_TIMEOUT_MS } from '#src/core/vault/vault-lock.js'
 import { selectSettings, updateSettings } from '#src/store/settings.js'
-import { selectIsVaultUnlocked } from '#src/store/vault/slice.js'
+import { selectIsVaultLockScheduled, selectIsVaultUnlocked } from '#src/store/vault/slice.js'
 import { beginVaultActivity, disableVault, recordVaultActivity, unlockVault } from '#src/store/vault/thunks.js'
 import { createTestStore } from '#test/support/create-test-store.js'
 
@@ -13,6 +13,7 @@ beforeEach(async () => {
 afterEach(() => jest.useRealTimers())
 
 const isUnlocked = () => selectIsVaultUnlocked(store.getState())
+const isCovered = () => selectIsVaultLockScheduled(store.getState())
 
 // A suspended app runs no timers.
 async function suspendApp (durationMs) {
@@ -95,6 +96,29 @@ describe('while unlocked', () => {
     expect(isUnlocked()).toBe(false)
   })
 
+  test('is never uncovered between backgrounding and a lock on return', async () => {
+    store.dispatch(updateSettings({ autoLockSeconds: 60 }))
+    const visibilities = []
+    store.subscribe(() => visibilities.push(isUnlocked() && !isCovered()))
+    await suspendApp(61_000)
+    expect(new Set(visibilities)).toEqual(new Set([false]))
+  })
+
+  test('is uncovered after a return within the auto-lock delay', async () => {
+    store.dispatch(updateSettings({ autoLockSeconds: 60 }))
+    await suspendApp(1000)
+    expect(isCovered()).toBe(false)
+  })
+
+  test('is not uncovered by a time that was read before the last suspension', async () => {
+    store.dispatch(updateSettings({ autoLockSeconds: 60 }))
+    for (const state of ['background', 'active', 'background']) platform.appState.setState(state)
+    platform.monotonicClock.getTimeMs = () => new Promise(() => {})
+    platform.appState.setState('active')
+    await jest.advanceTimersByTimeAsync(0)
+    expect(isCovered()).toBe(true)
+  })
+
   test('the passcode screen of a second prompt does not lock it', async () => {
     platform.authenticator.authenticate = async () => {
       platform.appState.setState('background')
@@ -103,6 +127,26 @@ describe('while unlocked', () => {
     }
     await store.dispatch(unlockVault())
     expect(isUnlocked()).toBe(true)
+  })
+})
+
+describe('when the prompt succeeds in the background', () => {
+  beforeEach(() => {
+    platform.authenticator.authenticate = async () => {
+      platform.appState.setState('background')
+      return 'success'
+    }
+    return store.dispatch(unlockVault())
+  })
+
+  test('is unlocked after an immediate return, as from Android\'s passcode screen', async () => {
+    await suspendApp(500)
+    expect([isUnlocked(), isCovered()]).toEqual([true, false])
+  })
+
+  test('is locked after a later return', async () => {
+    await suspendApp(30_000)
+    expect(isUnlocked()).toBe(false)
   })
 })
 
