@@ -1,6 +1,6 @@
 // The search filters, and the SQL condition on the alias `files` that applies them.
 
-import { describeSource } from '#src/core/library/listing-sources.js'
+import { SELECT_SUBTREE_IDS } from '#src/core/library/listing-sources.js'
 
 const DAY_MS = 24 * 60 * 60 * 1000
 
@@ -12,8 +12,14 @@ export const DATE_RANGES = [
   { id: 'older', label: 'Over a year ago', minAgeDays: 365 }
 ]
 
-/** filters is { typeGroup?, directoryId?, dateRangeId? }. The SQL condition extraTypes widens the type filter. */
-export async function buildFilterCondition (library, { typeGroup, directoryId, dateRangeId }, extraTypes) {
+// A query of its own: as a subquery of a full-text search, SQLite scans every directory at each step of the recursion.
+async function readSubtreeIdsJson ({ database }, directoryId) {
+  const [{ ids }] = await database.query(`SELECT json_group_array(id) AS ids FROM (${SELECT_SUBTREE_IDS})`, [directoryId])
+  return ids
+}
+
+/** filters is { typeGroup?, directoryId?, dateRangeId? }. The SQL in extraTypeCondition widens the type filter. */
+export async function buildFilterCondition (library, { typeGroup, directoryId, dateRangeId }, extraTypeCondition) {
   const conditions = ['1']
   const params = []
   function addCondition (sql, ...values) {
@@ -21,11 +27,8 @@ export async function buildFilterCondition (library, { typeGroup, directoryId, d
     params.push(...values)
   }
 
-  if (typeGroup) addCondition(extraTypes ? `(type_group = ? OR ${extraTypes})` : 'type_group = ?', typeGroup)
-  if (directoryId) {
-    const subtree = await describeSource(library, { type: 'subtree', directoryId })
-    addCondition(subtree.where, ...subtree.params)
-  }
+  if (typeGroup) addCondition(extraTypeCondition ? `(type_group = ? OR ${extraTypeCondition})` : 'type_group = ?', typeGroup)
+  if (directoryId) addCondition('directory_id IN (SELECT value FROM json_each(?))', await readSubtreeIdsJson(library, directoryId))
   const dateRange = DATE_RANGES.find(({ id }) => id === dateRangeId)
   if (dateRange?.maxAgeDays) addCondition('created_at >= ?', library.getTime() - dateRange.maxAgeDays * DAY_MS)
   if (dateRange?.minAgeDays) addCondition('created_at < ?', library.getTime() - dateRange.minAgeDays * DAY_MS)
