@@ -6,7 +6,7 @@ import { tokenizeText } from './tokenize-text.js'
 
 const MAX_CHUNK_LENGTH = 4096
 const MIN_CHUNK_LENGTH = 3072
-// In order of preference, the places to end a chunk.
+// In order of preference, the characters after which a chunk ends.
 const CHUNK_SEPARATORS = ['\n', ' ', '。', '，', ',', ';']
 
 // eslint-disable-next-line no-control-regex

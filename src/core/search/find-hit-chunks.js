@@ -7,6 +7,18 @@ import { queryRowIds } from './result-pages.js'
 
 const getFileRowId = chunkId => Math.floor(chunkId / CHUNK_ID_STRIDE)
 
+// A file needs no lookup if it has one chunk, or has every term in its first. That spares the common words,
+// which are the slowest to look up.
+function listRowIdsToLocate (library, rowIds, terms) {
+  const isMissingTerm = terms.map(() => "instr(' ' || tokens || ' ', ?) = 0").join(' OR ')
+  return queryRowIds(
+    library,
+    `SELECT value AS row_id FROM json_each(?) AS ids CROSS JOIN search_chunks ON search_chunks.id = value * ${CHUNK_ID_STRIDE}
+     WHERE tokens IS NOT NULL AND (${isMissingTerm})`,
+    [JSON.stringify(rowIds), ...terms.map(({ text }) => ` ${text} `)]
+  )
+}
+
 // One query for all the files, because FTS5 expands a prefix anew for each query.
 function findFirstChunkIds (library, rowIds, terms) {
   return queryRowIds(
@@ -22,11 +34,7 @@ function findFirstChunkIds (library, rowIds, terms) {
 // Prefers a chunk with every term, as whole words if possible, and then one with the longest term, which tends to be the rarest.
 async function findChunkIds (library, rowIds, terms) {
   const chunkIds = new Map(rowIds.map(rowId => [rowId, rowId * CHUNK_ID_STRIDE]))
-  let remainingRowIds = await queryRowIds(
-    library,
-    `SELECT value AS row_id FROM json_each(?) AS ids CROSS JOIN search_chunks ON search_chunks.id = value * ${CHUNK_ID_STRIDE} + 1`,
-    [JSON.stringify(rowIds)]
-  )
+  let remainingRowIds = await listRowIdsToLocate(library, rowIds, terms)
   const longestTerm = terms.reduce((longest, term) => term.text.length > longest.text.length ? term : longest)
   for (const requiredTerms of [toWholeWords(terms), terms, ...terms.length > 1 ? [[longestTerm]] : []]) {
     if (remainingRowIds.length === 0) break

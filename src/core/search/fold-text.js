@@ -3,6 +3,8 @@
 // A character with its combining marks. ASCII, unaccented Cyrillic, Han and Hangul need no work, and are skipped.
 const CLUSTER_PATTERN = /[\u1100-\u11ff]+|[^\0-\x7fА-ИК-ик-я\u4e00-\u9fff\uac00-\ud7a3][\p{M}\uff9e\uff9f]*/gu
 
+const NON_ASCII_PATTERN = /[\x80-\uffff]/
+
 // Accents, Hebrew points, Arabic vowel signs and tatweel, soft hyphens, joiners and variation selectors.
 // Indic vowel signs and kana voicing marks distinguish words, so they stay.
 // eslint-disable-next-line no-misleading-character-class
@@ -35,6 +37,8 @@ function normalizeCluster (cluster) {
 // The first half of folding. It keeps case, which marks the word boundaries inside camelCase.
 // onResize(offset, sourceLength, normalizedLength) reports each cluster whose length changes.
 export function normalizeText (text, onResize) {
+  // This scan takes half the time of CLUSTER_PATTERN's, and most text needs no other.
+  if (!NON_ASCII_PATTERN.test(text)) return text
   return text.replace(CLUSTER_PATTERN, (cluster, offset) => {
     const normalized = normalizeCluster(cluster)
     if (normalized.length !== cluster.length) onResize?.(offset, cluster.length, normalized.length)

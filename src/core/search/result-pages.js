@@ -1,6 +1,7 @@
 // Paging for search results. A search selects row ids only; whole rows are read for one page.
 
 import { toFile } from '#src/core/library/records.js'
+import { ROOT_DIRECTORY_ID } from '#src/core/library/system-directories.js'
 
 export const PAGE_SIZE = 20
 // Counting every match of a common word would cost more than the search.
@@ -14,14 +15,13 @@ const DIRECTORY_PATH = `(
     SELECT parent_id, name FROM directories WHERE id = files.directory_id
     UNION ALL
     SELECT parent.parent_id, parent.name || ' / ' || path FROM ancestors JOIN directories AS parent ON parent.id = ancestors.parent_id
-    WHERE parent.parent_id IS NOT NULL
   )
-  SELECT path FROM ancestors ORDER BY length(path) DESC LIMIT 1
+  SELECT path FROM ancestors WHERE parent_id = '${ROOT_DIRECTORY_ID}' LIMIT 1
 )`
 
-// `rows` is a query that selects row_id.
-export async function queryRowIds ({ database }, rows, params) {
-  const [{ row_ids: rowIds }] = await database.query(`SELECT json_group_array(row_id) AS row_ids FROM (${rows})`, params)
+/** Runs selectSql, which selects row_id. One JSON array crosses the native boundary faster than a row for each id. */
+export async function queryRowIds ({ database }, selectSql, params) {
+  const [{ row_ids: rowIds }] = await database.query(`SELECT json_group_array(row_id) AS row_ids FROM (${selectSql})`, params)
   return JSON.parse(rowIds)
 }
 

@@ -47,5 +47,7 @@ export async function searchContent (library, { query, filters = {}, offset = 0 
     const result = textResult.position.timeMs === undefined ? textResult : await resolveDialogue(library, textResult, filters)
     if (result) results.push(result)
   }
+  // The video filter can drop a whole page, which the screen would take for the end of the results.
+  if (results.length === 0 && page.nextOffset !== null) return searchContent(library, { query, filters, offset: page.nextOffset })
   return { ...page, results, matchCount: page.matchCount - (page.results.length - results.length) }
 }

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs'
 import { basename } from 'node:path'
 
+import { PAGE_SIZE } from '#src/core/search/result-pages.js'
 import { searchContent } from '#src/core/search/search-content.js'
 import { buildFillerLines, createIndexedLibrary, listContentMatches, listHighlights } from '#test/support/search-helpers.js'
 
@@ -46,6 +47,16 @@ test('gives the line of a hit deep in a large file', async () => {
   expect(result).toMatchObject({ position: { line: 9001 }, snippet: { text: 'disk failure' } })
 })
 
+test('prefers a whole word in a later chunk to a longer word in the first', async () => {
+  const { result } = await findFirstResult({ 'a.txt': `quarterly\n${buildFillerLines(500)}quarter` }, 'quarter')
+  expect(result.position).toEqual({ line: 502 })
+})
+
+test('gives the first of the hits in several chunks', async () => {
+  const { result } = await findFirstResult({ 'a.txt': `north\nquarter\n${buildFillerLines(500)}quarter` }, 'quarter')
+  expect(result.position).toEqual({ line: 2 })
+})
+
 test('matches terms that lie in different chunks, and shows the longest', async () => {
   const { result } = await findFirstResult({ 'a.txt': `north\n${buildFillerLines(500)}lighthouse` }, 'north lighthouse')
   expect(result.position).toEqual({ line: 502 })
@@ -86,6 +97,12 @@ describe('dialogue', () => {
 
   test('the video filter keeps dialogue and drops other text', async () => {
     const { library } = await createIndexedLibrary({ ...EPISODE, 'Other.srt': SUBTITLES, 'notes.txt': 'quarter' })
+    expect(await listContentMatches(library, 'quarter', { typeGroup: 'video' })).toEqual(['Pilot.mkv'])
+  })
+
+  test('the video filter reads past a page of subtitle files without a video', async () => {
+    const orphans = Object.fromEntries(Array.from({ length: PAGE_SIZE }, (_, index) => [`Other ${index}.srt`, SUBTITLES]))
+    const { library } = await createIndexedLibrary({ ...EPISODE, ...orphans })
     expect(await listContentMatches(library, 'quarter', { typeGroup: 'video' })).toEqual(['Pilot.mkv'])
   })
 
