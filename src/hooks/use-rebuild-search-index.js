@@ -3,7 +3,7 @@
 import { useDispatch } from 'react-redux'
 
 import { useGetIndexStatusQuery, useRebuildSearchIndexMutation } from '#src/store/search/endpoints.js'
-import { showErrorToast } from '#src/store/toasts.js'
+import { showErrorToast, showToast } from '#src/store/toasts.js'
 
 const INITIAL_STATUS = { pendingCount: 0, fileCount: 0, progress: 0 }
 
@@ -14,7 +14,8 @@ export function useRebuildSearchIndex () {
 
   async function rebuildSearchIndex () {
     const { error } = await clearIndex()
-    if (error) dispatch(showErrorToast(error))
+    // A small library is indexed again before its progress is seen.
+    dispatch(error ? showErrorToast(error) : showToast({ message: 'Rebuilding the search index.' }))
   }
 
   return { ...status, progress: isClearing ? 0 : status.progress, isIndexing: isClearing || status.pendingCount > 0, rebuildSearchIndex }

@@ -1,10 +1,13 @@
+import { seedFiles } from '#dev/automation/files.js'
+import { getRow, openTab } from '#dev/automation/organize.js'
+import { waitUntilIndexed } from '#dev/automation/search.js'
 import { openApp } from '#test/support/chromium/open-app.js'
 
 const readStoredSetting = (page, key) => page.evaluate(name => JSON.parse(window.sheaf.platform.settingsStorage.getString(name)), key)
 
 async function openSettings (options) {
   const { page } = await openApp(options)
-  await page.getByRole('tab', { name: 'Settings' }).tap()
+  await openTab(page, 'Settings')
   return page
 }
 
@@ -30,6 +33,17 @@ test('the default sort is stored', async () => {
   expect(await readStoredSetting(page, 'sortKey')).toBe('size')
 })
 
+test('rebuilding the search index shows the files that are left', async () => {
+  const page = await openSettings()
+  await seedFiles(page, [{ name: 'a.txt' }, { name: 'b.txt' }])
+  await waitUntilIndexed(page)
+  // The indexer pauses in the background, which holds the count.
+  await page.evaluate(() => window.sheaf.controls.setAppState('background'))
+  await getRow(page, 'Rebuild search index').tap()
+  await page.getByText('Rebuilding the search index.').waitFor()
+  expect(await page.getByText(/^2 left$/).textContent()).toBe('2 left')
+})
+
 test('clearing the thumbnail cache removes its files', async () => {
   const { page } = await openApp()
   const thumbnailPath = await page.evaluate(() => {
@@ -39,7 +53,7 @@ test('clearing the thumbnail cache removes its files', async () => {
     fileSystem.setBytes(path, new Uint8Array(5000))
     return path
   })
-  await page.getByRole('tab', { name: 'Settings' }).tap()
+  await openTab(page, 'Settings')
   await page.getByRole('button', { name: 'Clear thumbnail cache, 5 KB' }).tap()
   await page.getByRole('button', { name: 'Clear thumbnail cache, 0 B' }).waitFor()
   expect(await page.evaluate(path => window.sheaf.library.fileSystem.exists(path), thumbnailPath)).toBe(false)

@@ -34,7 +34,7 @@ export function ResultRow ({ result, onShowMenu, ...touchableProps }) {
       <Touchable label={label} feedback='highlight' onLongPress={onShowMenu} style={[styles.row, snippet && styles.snippetRow]} {...touchableProps}>
         <FileThumbnail file={file} />
         <View style={styles.lines}>
-          {highlightedName ? <HighlightedText excerpt={highlightedName} /> : <FileName name={file.name} />}
+          {highlightedName ? <HighlightedText excerpt={highlightedName} /> : <FileName name={file.name} canWrap />}
           {snippet && <HighlightedText excerpt={snippet} variant='secondary' isQuoted={isDialogue} />}
           <View style={styles.details}>
             <Text variant='meta' color='textTertiary' numberOfLines={1} ellipsizeMode='head' style={styles.path}>{directoryPath}</Text>

@@ -68,7 +68,7 @@ function DuplicateRow ({ file, isSelected, onToggle }) {
         <Checkbox isChecked={isSelected} />
         <FileThumbnail file={file} />
         <View style={styles.labels}>
-          <FileName name={file.name} />
+          <FileName name={file.name} canWrap />
           <Text variant='meta' numberOfLines={2}>{detail}</Text>
         </View>
       </Touchable>

@@ -65,7 +65,7 @@ function SizeRanking ({ label, rows, children }) {
             <ItemThumbnail item={item} />
             <View style={styles.details}>
               <View style={isInline && styles.line}>
-                <FileName name={item.name} style={isInline && styles.name} />
+                <FileName name={item.name} canWrap style={isInline && styles.name} />
                 <Text variant='secondary' color='text'>{formatSize(item.sizeBytes)}</Text>
               </View>
               <ProgressBar progress={item.sizeBytes / rows[0].sizeBytes} color={color} />
