@@ -1,18 +1,18 @@
 import { seedDirectory, seedFiles } from '#dev/automation/files.js'
+import { openTab } from '#dev/automation/organize.js'
 import { longPress } from '#dev/automation/touch.js'
 import { openApp } from '#test/support/chromium/open-app.js'
 
 const COPIES = ['first.bin', 'second.bin', 'third.bin'].map(name => ({ name, content: 'same' }))
 const MIXED_FILES = [{ name: 'large.txt', content: 'a'.repeat(3000) }, { name: 'small.js', content: 'b'.repeat(1000) }]
 
-const tapTab = (page, name) => page.getByRole('tab', { name }).tap()
 const tapButton = (scope, name) => scope.getByRole('button', { name }).tap()
 const countFiles = page => page.evaluate(() => window.sheaf.library.database.query('SELECT id FROM files').then(rows => rows.length))
 
 async function openStorage (files) {
   const { page } = await openApp()
   await seedFiles(page, files)
-  await tapTab(page, 'Storage')
+  await openTab(page, 'Storage')
   return page
 }
 
@@ -28,7 +28,7 @@ test('a directory row lists the files of its descendants', async () => {
   const parent = await seedDirectory(page, 'Work')
   const child = await seedDirectory(page, 'Drafts', { parentId: parent.id })
   await seedFiles(page, MIXED_FILES, { directoryId: child.id })
-  await tapTab(page, 'Storage')
+  await openTab(page, 'Storage')
   await tapButton(page, /^Work, /)
   expect(await page.getByRole('heading', { name: /^Work.*files/ }).textContent()).toBe('Work2 files · 4 KB')
 })
@@ -75,9 +75,9 @@ test('hashing stops when the user leaves', async () => {
     window.pendingHashes = []
     window.sheaf.library.fileSystem.hashFile = () => new Promise(resolve => window.pendingHashes.push(resolve))
   })
-  await tapTab(page, 'Storage')
+  await openTab(page, 'Storage')
   await page.waitForFunction(() => window.pendingHashes.length === 2)
-  await tapTab(page, 'Settings')
+  await openTab(page, 'Settings')
   await page.getByRole('heading', { name: 'Settings' }).waitFor()
 
   await page.evaluate(() => window.pendingHashes.forEach(resolve => resolve('0')))

@@ -1,5 +1,6 @@
 // Short ways to index a test library and read its search results.
 
+import { deleteItems } from '#src/core/library/delete-items.js'
 import { moveItems } from '#src/core/library/move-items.js'
 import { indexPendingFiles } from '#src/core/search/index-pending-files.js'
 import { searchContent } from '#src/core/search/search-content.js'
@@ -34,6 +35,10 @@ export const buildFillerLines = lineCount => 'lorem ipsum dolor sit amet consect
 export function moveFile (library, file, targetDirectoryId) {
   return moveItems({ ...library, isVaultUnlocked: true }, { selection: { fileIds: [file.id], directoryIds: [] }, targetDirectoryId })
 }
+
+export const deleteFile = (library, file) => deleteItems(library, { selection: { fileIds: [file.id], directoryIds: [] } })
+
+export const isInDatabaseBytes = ({ platform }, text) => Buffer.from(platform.database.exportBytes()).includes(text)
 
 export async function getIndexState ({ database }, file) {
   const [row] = await database.query('SELECT index_state FROM files WHERE id = ?', [file.id])

@@ -21,13 +21,13 @@ async function chooseFilter (page, filterName, optionLabel) {
   await chooseOption(page, optionLabel)
 }
 
-// Replaces the database's answer to every search.
+// Makes every full-text query reject, or stay pending.
 async function interceptSearch (page, outcome) {
   await page.evaluate(outcome => {
     const { database } = window.sheaf.platform
     const { query } = database
-    const answer = () => new Promise((resolve, reject) => outcome === 'error' && reject(new Error('disk I/O error')))
-    database.query = (sql, params) => sql.includes('MATCH') ? answer() : query(sql, params)
+    const createResult = () => new Promise((resolve, reject) => outcome === 'error' && reject(new Error('disk I/O error')))
+    database.query = (sql, params) => sql.includes('MATCH') ? createResult() : query(sql, params)
   }, outcome)
   await showResults(page, 'quarter')
 }

@@ -1,6 +1,10 @@
 // The Settings tab and the pages behind it.
 
-const openSettings = page => page.getByRole('tab', { name: 'Settings' }).tap()
+import { openTab } from '#dev/automation/organize.js'
+import { waitUntilIndexed } from '#dev/automation/search.js'
+import { enableVault, setAppState } from '#dev/automation/vault.js'
+
+const openSettings = page => openTab(page, 'Settings')
 
 async function tapButtons (page, ...names) {
   await openSettings(page)
@@ -11,8 +15,16 @@ export const scenes = [
   {
     name: 'main',
     async arrange (page) {
-      await page.evaluate(() => window.sheaf.updateSettings({ isVaultEnabled: true }))
+      await enableVault(page)
       await openSettings(page)
+    }
+  },
+  {
+    name: 'rebuilding',
+    async arrange (page) {
+      await waitUntilIndexed(page)
+      await setAppState(page, 'background')
+      await tapButtons(page, 'Rebuild search index')
     }
   },
   { name: 'sort', arrange: page => tapButtons(page, 'Default sort') },

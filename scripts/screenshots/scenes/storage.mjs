@@ -1,8 +1,9 @@
 // The Storage tab, its lists and the duplicates.
 
 import { seedFiles } from '#dev/automation/files.js'
+import { openTab } from '#dev/automation/organize.js'
 
-const openStorage = page => page.getByRole('tab', { name: 'Storage' }).tap()
+const openStorage = page => openTab(page, 'Storage')
 
 async function seedDuplicates (page) {
   const archive = Buffer.alloc(1_400_000, 1)
@@ -38,6 +39,20 @@ export const scenes = [
     }
   },
   {
+    name: 'unreadable',
+    async arrange (page) {
+      await page.evaluate(() => { window.sheaf.library.fileSystem.hashFile = () => Promise.reject(new Error('hashFile failed')) })
+      await tapButtons(page)
+    }
+  },
+  {
+    name: 'loading',
+    async arrange (page) {
+      await page.evaluate(() => { window.sheaf.platform.deviceInfo.getFreeBytes = () => new Promise(() => {}) })
+      await openStorage(page)
+    }
+  },
+  {
     name: 'error',
     async arrange (page) {
       await page.evaluate(() => { window.sheaf.platform.deviceInfo.getFreeBytes = () => Promise.reject(new Error('getFreeBytes failed')) })
@@ -46,5 +61,13 @@ export const scenes = [
   },
   { name: 'list', arrange: page => tapButtons(page, 'largest files') },
   { name: 'duplicates', arrange: page => tapButtons(page, 'Review', 'Keep one') },
-  { name: 'duplicates-confirm', arrange: page => tapButtons(page, 'Review', 'Keep one', 'Delete') }
+  { name: 'duplicates-confirm', arrange: page => tapButtons(page, 'Review', 'Keep one', 'Delete') },
+  {
+    name: 'duplicates-cleared',
+    async arrange (page) {
+      await tapButtons(page, 'Review', 'Select all extra copies', 'Delete')
+      await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).tap()
+      await page.getByRole('heading', { name: 'No duplicates' }).waitFor()
+    }
+  }
 ]

@@ -1,7 +1,7 @@
 // The vault: locked in each way, empty and filled, and its settings.
 
 import { getRow, openTab } from '#dev/automation/organize.js'
-import { enableVault, openVault, setUnlockResult } from '#dev/automation/vault.js'
+import { enableVault, openVault, setAppState, setUnlockResult } from '#dev/automation/vault.js'
 
 const SAMPLE_DIRECTORY = 'dev/sample-library/files'
 
@@ -22,6 +22,15 @@ export const scenes = [
       { name: 'Recovery codes.txt' },
       { path: `${SAMPLE_DIRECTORY}/Films/Northern Light S01E01.mkv`, name: 'Rough cut.mkv' }
     ])
+  },
+  {
+    name: 'covered',
+    async arrange (page) {
+      await page.evaluate(() => window.sheaf.updateSettings({ autoLockSeconds: 60 }))
+      await openVault(page, [{ name: 'Recovery codes.txt' }])
+      await getRow(page, 'Recovery codes.txt').waitFor()
+      await setAppState(page, 'background')
+    }
   },
   {
     name: 'off',

@@ -1,8 +1,7 @@
-import { deleteItems } from '#src/core/library/delete-items.js'
 import { VAULT_DIRECTORY_ID } from '#src/core/library/system-directories.js'
 import { eraseDeletedTokens } from '#src/core/search/erase-deleted-tokens.js'
 import { importTestFile } from '#test/support/create-test-library.js'
-import { createIndexedLibrary, indexAllFiles, listContentMatches, moveFile } from '#test/support/search-helpers.js'
+import { createIndexedLibrary, deleteFile, indexAllFiles, isInDatabaseBytes, listContentMatches, moveFile } from '#test/support/search-helpers.js'
 
 const buildDistinctWords = (wordCount, suffix) => Array.from({ length: wordCount }, (_, index) => `${index.toString(36)}${suffix}`).join(' ')
 
@@ -17,37 +16,34 @@ beforeEach(async () => {
   }))
 })
 
-const deleteFile = file => deleteItems(library, { selection: { fileIds: [file.id], directoryIds: [] } })
-const containsText = text => Buffer.from(library.platform.database.exportBytes()).includes(text)
-
 test('a large deleted file stops matching at once', async () => {
-  await deleteFile(files[0])
+  await deleteFile(library, files[0])
   expect(await listContentMatches(library, 'zyzzyva')).toEqual([])
 })
 
 test('erases the tokens that a large deletion left, over several merge steps', async () => {
   await importTestFile(library, { name: 'other.txt', content: buildDistinctWords(15_000, 'b'.repeat(30)) })
   await indexAllFiles(library)
-  await deleteFile(files[0])
-  expect(containsText('zzyva')).toBe(true)
+  await deleteFile(library, files[0])
+  expect(isInDatabaseBytes(library, 'zzyva')).toBe(true)
   await eraseDeletedTokens(library)
-  expect(containsText('zzyva')).toBe(false)
+  expect(isInDatabaseBytes(library, 'zzyva')).toBe(false)
 })
 
 test('keeps the other files searchable', async () => {
-  await deleteFile(files[0])
+  await deleteFile(library, files[0])
   await eraseDeletedTokens(library)
   expect(await listContentMatches(library, 'harbour')).toEqual(['kept.txt'])
 })
 
 test('turns secure-delete on again', async () => {
-  await deleteFile(files[0])
+  await deleteFile(library, files[0])
   await eraseDeletedTokens(library)
-  await deleteFile(files[1])
-  expect(containsText('xotic')).toBe(false)
+  await deleteFile(library, files[1])
+  expect(isInDatabaseBytes(library, 'xotic')).toBe(false)
 })
 
 test('a large file\'s tokens are gone when its move to the vault returns', async () => {
   await moveFile(library, files[0], VAULT_DIRECTORY_ID)
-  expect(containsText('zzyva')).toBe(false)
+  expect(isInDatabaseBytes(library, 'zzyva')).toBe(false)
 })

@@ -1,11 +1,10 @@
 import { AppError } from '#src/core/errors.js'
-import { deleteItems } from '#src/core/library/delete-items.js'
 import { renameItem } from '#src/core/library/rename-item.js'
 import { INBOX_DIRECTORY_ID, VAULT_DIRECTORY_ID } from '#src/core/library/system-directories.js'
 import { getIndexStatus, rebuildSearchIndex } from '#src/core/search/index-maintenance.js'
 import { indexPendingFiles } from '#src/core/search/index-pending-files.js'
 import { createTestLibrary, importTestFile } from '#test/support/create-test-library.js'
-import { buildFillerLines, getIndexState, indexAllFiles, listContentMatches, listNameMatches, moveFile } from '#test/support/search-helpers.js'
+import { buildFillerLines, deleteFile, getIndexState, indexAllFiles, isInDatabaseBytes, listContentMatches, listNameMatches, moveFile } from '#test/support/search-helpers.js'
 
 let library
 let runSpy
@@ -13,9 +12,6 @@ beforeEach(async () => {
   library = await createTestLibrary()
   runSpy = jest.spyOn(library.platform.conversionWorker, 'run')
 })
-
-const deleteFile = file => deleteItems(library, { selection: { fileIds: [file.id], directoryIds: [] } })
-const containsText = text => Buffer.from(library.platform.database.exportBytes()).includes(text)
 
 // Runs `change` after the next extraction, before its result is written.
 function changeDuringExtraction (change) {
@@ -137,7 +133,7 @@ test('a vault move erases the name\'s tokens from the name index', async () => {
 })
 
 describe.each([
-  ['is deleted', deleteFile],
+  ['is deleted', file => deleteFile(library, file)],
   ['moves to the vault', file => moveFile(library, file, VAULT_DIRECTORY_ID)],
   ['is renamed to an image', file => renameItem(library, { kind: 'file', id: file.id, name: 'a.jpg' })]
 ])('when a file %s', (_, changeFile) => {
@@ -146,15 +142,15 @@ describe.each([
   test('its text leaves the bytes of the database', async () => {
     const file = await importSecretFile()
     await indexAllFiles(library)
-    expect(containsText('yzzyva')).toBe(true)
+    expect(isInDatabaseBytes(library, 'yzzyva')).toBe(true)
     await changeFile(file)
-    expect(containsText('yzzyva')).toBe(false)
+    expect(isInDatabaseBytes(library, 'yzzyva')).toBe(false)
   })
 
   test('an extraction that was already running writes nothing', async () => {
     const file = await importSecretFile()
     changeDuringExtraction(() => changeFile(file))
     await indexAllFiles(library)
-    expect(containsText('yzzyva')).toBe(false)
+    expect(isInDatabaseBytes(library, 'yzzyva')).toBe(false)
   })
 })

@@ -1,9 +1,8 @@
-import { deleteItems } from '#src/core/library/delete-items.js'
 import { renameItem } from '#src/core/library/rename-item.js'
 import { listRecentFiles } from '#src/core/search/list-recent-files.js'
 import { searchNames } from '#src/core/search/search-names.js'
 import { createTestDirectory, createTestLibrary, importTestFile } from '#test/support/create-test-library.js'
-import { listNameMatches, moveFile } from '#test/support/search-helpers.js'
+import { deleteFile, listNameMatches, moveFile } from '#test/support/search-helpers.js'
 
 const DAY_MS = 24 * 60 * 60 * 1000
 
@@ -57,7 +56,7 @@ test('finds a renamed file by its new name only', async () => {
 
 test('does not find a deleted file', async () => {
   const file = await importTestFile(library, { name: 'my draft.txt' })
-  await deleteItems(library, { selection: { fileIds: [file.id], directoryIds: [] } })
+  await deleteFile(library, file)
   expect(await listNameMatches(library, 'draft')).toEqual([])
 })
 

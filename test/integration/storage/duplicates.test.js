@@ -1,11 +1,10 @@
 import fc from 'fast-check'
 
-import { deleteItems } from '#src/core/library/delete-items.js'
-import { moveItems } from '#src/core/library/move-items.js'
 import { VAULT_DIRECTORY_ID } from '#src/core/library/system-directories.js'
 import { getDuplicateTotals, listDuplicateGroups } from '#src/core/storage/duplicate-groups.js'
 import { scanDuplicates } from '#src/core/storage/scan-duplicates.js'
 import { createTestDirectory, createTestLibrary, importTestFile } from '#test/support/create-test-library.js'
+import { deleteFile, moveFile } from '#test/support/search-helpers.js'
 
 let library
 
@@ -28,11 +27,14 @@ function createContent (changedIndex) {
   return bytes
 }
 
-const toSelection = file => ({ fileIds: [file.id], directoryIds: [] })
-
 test('lists groups by the space they would free', async () => {
   await importContents('ab', 'ab', 'ab', 'longer', 'longer', 'unique')
   expect(await findGroupNames()).toEqual([['3.bin', '4.bin'], ['0.bin', '1.bin', '2.bin']])
+})
+
+test('totals count every copy, and the bytes of all but one in each group', async () => {
+  await importContents('ab', 'ab', 'ab', 'longer', 'longer', 'unique')
+  await scanDuplicates(library)
   expect(await getDuplicateTotals(library)).toEqual({ groupCount: 2, fileCount: 5, reclaimableBytes: 10 })
 })
 
@@ -95,15 +97,14 @@ test('the file to keep is one outside the Inbox', async () => {
 test('deleting one of two copies removes the group', async () => {
   const [file] = await importContents('same', 'same')
   await scanDuplicates(library)
-  await deleteItems(library, { selection: toSelection(file) })
+  await deleteFile(library, file)
   expect(await listDuplicateGroups(library)).toEqual([])
 })
 
 test('a hashed file that moves to the vault leaves its group', async () => {
   const [file] = await importContents('same', 'same')
   await scanDuplicates(library)
-  library.isVaultUnlocked = true
-  await moveItems(library, { selection: toSelection(file), targetDirectoryId: VAULT_DIRECTORY_ID })
+  await moveFile(library, file, VAULT_DIRECTORY_ID)
   expect(await findGroupNames()).toEqual([])
 })
 

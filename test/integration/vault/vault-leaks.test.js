@@ -12,7 +12,7 @@ import { libraryApi } from '#src/store/library/endpoints.js'
 import { lockVault, unlockVault } from '#src/store/vault/thunks.js'
 import { createTestDirectory, importTestFile } from '#test/support/create-test-library.js'
 import { createTestStore } from '#test/support/create-test-store.js'
-import { indexAllFiles, listContentMatches, listNameMatches } from '#test/support/search-helpers.js'
+import { indexAllFiles, isInDatabaseBytes, listContentMatches, listNameMatches } from '#test/support/search-helpers.js'
 
 const SECRET_NAME = 'zanzibar.md'
 const SECRET_TEXT = 'quokkaledger'
@@ -67,7 +67,7 @@ test('a file moved into the locked vault is in no query, store, database text or
     listRecentFiles(library, {})
   ])
   expect(JSON.stringify([queryResults, store.getState()])).not.toMatch(/zanzibar|quokka/)
-  expect(Buffer.from(library.platform.database.exportBytes()).includes(SECRET_TEXT)).toBe(false)
+  expect(isInDatabaseBytes(library, SECRET_TEXT)).toBe(false)
   expect(listLeakingPaths()).toEqual([])
 })
 
