@@ -33,6 +33,10 @@ describe.each([
 ])('on %s', (os, directoryUrl, terminationEventName) => {
   const pageUrl = `${directoryUrl}index.html`
 
+  test('leaves the text size to the page', () => {
+    expect(renderWebView(os).native.textZoom).toBe(100)
+  })
+
   test('loads the bundled page with no access to other files', () => {
     expect(renderWebView(os).native).toMatchObject({
       source: { uri: pageUrl },
