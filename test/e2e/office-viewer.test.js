@@ -139,6 +139,13 @@ test.each([
   expect(await page.getByText(/^Text only\./).count()).toBe(1)
 })
 
+test('hands a text-only document to another app from its notice', async () => {
+  const { page } = await openApp()
+  await openDocument(page, { name: 'a.doc', content: createDoc('Old letter\r') })
+  const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Open in another app').tap()])
+  expect(download.suggestedFilename()).toBe('a.doc')
+})
+
 describe('failures', () => {
   test.each([
     { name: 'truncated.docx', content: createDocx(createParagraph('x')).slice(0, 300) },

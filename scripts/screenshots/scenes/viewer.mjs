@@ -3,6 +3,7 @@
 import { createPdf } from '#dev/automation/create-pdf.js'
 import { browseTo, getButton, getRow } from '#dev/automation/organize.js'
 import { doubleTap, openSeededFile, submitPassword, waitForImage } from '#dev/automation/viewer.js'
+import { createPixelTags, createTiff } from '#test/support/image-fixtures.js'
 
 const EMPTY_LIBRARY = { library: 'empty' }
 const LOCKED_PDF = { name: 'Payslip December.pdf', content: createPdf({ pageCount: 1, password: 'harbour' }) }
@@ -10,6 +11,10 @@ const BINARY_CONTENT = new Uint8Array(2_400_000)
 const TRANSPARENT_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 120 90">
   <circle cx="60" cy="45" r="28" fill="white" stroke="black" stroke-width="3"/><path d="M32 45h56M60 17v56" stroke="black" stroke-width="3"/>
 </svg>`
+
+const createGradientPage = tags => createPixelTags({ width: 60, height: 80, pixels: Array.from({ length: 60 * 80 }, (_, index) => [90, 120, 140 + index / 60]), tags })
+const TWO_PAGE_TIFF = { name: 'Scan 14.tiff', content: createTiff([createGradientPage({ next: 1 }), createGradientPage()]) }
+const OVERSIZED_TIFF = { name: 'Harbour survey.tiff', content: createTiff([createGradientPage({ 256: 12_000, 257: 9000 })]) }
 
 async function openPhoto (page) {
   await browseTo(page, 'Clients', 'Fjord shoot', 'DSC_9.jpg')
@@ -55,6 +60,8 @@ export const scenes = [
   },
   { name: 'image-menu', arrange: page => openPhoto(page).then(() => getButton(page, 'More actions').tap()) },
   createSeededScene('image-transparent', { name: 'mark.svg', content: TRANSPARENT_SVG }, page => waitForImage(page, 'mark.svg')),
+  createSeededScene('image-pages', TWO_PAGE_TIFF, page => waitForImage(page, TWO_PAGE_TIFF.name)),
+  createSeededScene('image-too-large', OVERSIZED_TIFF, waitForHeading("Can't preview this file.")),
   createLoadingScene('image-loading', { name: 'Scan 14.tiff' }, () => { window.sheaf.platform.conversionWorker.run = () => new Promise(() => {}) }),
   createSeededScene('image-failed', { name: 'IMG_0412.jpg', content: BINARY_CONTENT }, waitForHeading("Can't preview this file.")),
   { name: 'pdf', arrange: openReport },

@@ -1,7 +1,7 @@
 // The PDF viewer: scrolling pages, the page bar and the password form.
 
 import { useState } from 'react'
-import { Keyboard, View } from 'react-native'
+import { Keyboard } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { BottomBar } from '#src/components/layout/bottom-bar.js'
@@ -9,16 +9,15 @@ import { Page } from '#src/components/layout/page.js'
 import { formatCount, formatSize } from '#src/core/formats/format-values.js'
 import { useLibrary } from '#src/hooks/use-library.js'
 import { usePlatform } from '#src/hooks/use-platform.js'
-import { createStyles } from '#src/styles/create-styles.js'
 import { useTheme } from '#src/styles/theme.js'
 
 import { PageControls } from './page-controls.js'
 import { PageSkeleton } from './page-skeleton.js'
 import { PasswordForm } from './password-form.js'
+import { RendererFrame } from './renderer-frame.js'
 import { ViewerHeader } from './viewer-header.js'
 
 export function PdfViewer ({ file, position, onFailure }) {
-  const styles = useStyles()
   const { colors } = useTheme()
   const { left, right } = useSafeAreaInsets()
   const { PdfView } = usePlatform()
@@ -29,6 +28,7 @@ export function PdfViewer ({ file, position, onFailure }) {
   const [password, setPassword] = useState('')
   const [rejectedPassword, setRejectedPassword] = useState(null)
   const isLocked = rejectedPassword !== null && pageCount === null
+  const cover = isLocked ? <PasswordForm title='Locked PDF' rejectedPassword={rejectedPassword} onSubmit={setPassword} /> : <PageSkeleton />
   const sideInsets = { marginLeft: left, marginRight: right }
 
   function handleLoad (pdf) {
@@ -43,7 +43,7 @@ export function PdfViewer ({ file, position, onFailure }) {
         subtitle={['PDF', pageCount && formatCount(pageCount, 'page'), formatSize(file.sizeBytes)].filter(Boolean).join(' · ')}
         style={sideInsets}
       />
-      <View style={[styles.body, sideInsets]}>
+      <RendererFrame cover={pageCount === null && cover} style={sideInsets}>
         <PdfView
           key={`${colors.surfaceSunken}:${password}`}
           path={path}
@@ -56,12 +56,7 @@ export function PdfViewer ({ file, position, onFailure }) {
           onPasswordRequired={() => setRejectedPassword(password)}
           onError={onFailure}
         />
-        {pageCount === null && (
-          <View style={styles.cover}>
-            {isLocked ? <PasswordForm title='Locked PDF' rejectedPassword={rejectedPassword} onSubmit={setPassword} /> : <PageSkeleton />}
-          </View>
-        )}
-      </View>
+      </RendererFrame>
       {!isLocked && (
         <BottomBar>
           <PageControls page={page} pageCount={pageCount} onPageRequest={nextPage => setPageRequest({ page: nextPage })} />
@@ -70,8 +65,3 @@ export function PdfViewer ({ file, position, onFailure }) {
     </Page>
   )
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  body: { flex: 1 },
-  cover: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, backgroundColor: colors.surface }
-}))

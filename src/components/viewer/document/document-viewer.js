@@ -1,20 +1,19 @@
 // The viewer of everything that the offline page renders: Office files, RTF, Markdown, tables, code and text.
 
 import { useState } from 'react'
-import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { Banner } from '#src/components/common/banner.js'
 import { EmptyState } from '#src/components/common/empty-state.js'
 import { Page } from '#src/components/layout/page.js'
 import { OfflinePage } from '#src/components/offline-page/offline-page.js'
 import { usePlatform } from '#src/hooks/use-platform.js'
-import { createStyles } from '#src/styles/create-styles.js'
 
 import { PageSkeleton } from '../page-skeleton.js'
 import { PasswordForm } from '../password-form.js'
+import { RendererFrame } from '../renderer-frame.js'
 import { CellDetail } from './cell-detail.js'
 import { DocumentHeader } from './document-header.js'
+import { DocumentNotice } from './document-notice.js'
 import { FindBar } from './find-bar.js'
 import { SheetTabs } from './sheet-tabs.js'
 import { useDocument } from './use-document.js'
@@ -28,7 +27,6 @@ function renderCover ({ phase, status, rejectedPassword }, onUnlock) {
 }
 
 export function DocumentViewer ({ file, position, term, onFailure }) {
-  const styles = useStyles()
   const { left, right } = useSafeAreaInsets()
   const { WebView } = usePlatform()
   const [state, controller] = useDocument({ file, position, term, onFailure })
@@ -36,7 +34,6 @@ export function DocumentViewer ({ file, position, term, onFailure }) {
   const [initialQuery, setInitialQuery] = useState(term ?? null)
   const { page, phase, status, matches } = state
   const { unlock, selectSheet, find, stepMatch } = controller
-  const cover = renderCover(state, unlock)
   const hasFindBar = initialQuery !== null && phase !== 'locked'
   const hasSheetTabs = !hasFindBar && status.sheetNames?.length > 1
   const sideInsets = { marginLeft: left, marginRight: right }
@@ -55,19 +52,13 @@ export function DocumentViewer ({ file, position, term, onFailure }) {
         style={sideInsets}
         onFind={!hasFindBar && phase !== 'locked' && file.sizeBytes > 0 ? () => setInitialQuery('') : undefined}
       />
-      {Boolean(status.notice) && <Banner message={status.notice} style={sideInsets} />}
-      <View style={[styles.body, sideInsets]}>
+      {Boolean(status.notice) && <DocumentNotice file={file} message={status.notice} style={sideInsets} />}
+      <RendererFrame cover={renderCover(state, unlock)} style={sideInsets}>
         {page && <OfflinePage key={page.key} WebView={WebView} page={page} />}
-        {cover && <View style={styles.cover}>{cover}</View>}
-      </View>
+      </RendererFrame>
       {status.selectedCell && <CellDetail {...status.selectedCell} style={sideInsets} />}
       {hasSheetTabs && <SheetTabs sheetNames={status.sheetNames} sheetIndex={status.sheetIndex} onSelect={selectSheet} />}
       {hasFindBar && <FindBar initialQuery={initialQuery} matches={matches} onFind={find} onStep={stepMatch} onClose={closeFindBar} />}
     </Page>
   )
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  body: { flex: 1 },
-  cover: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, backgroundColor: colors.surface }
-}))

@@ -18,7 +18,7 @@ export function SheetTabs ({ sheetNames, sheetIndex, onSelect }) {
   }, [selectedOffset])
 
   return (
-    <BottomBar>
+    <BottomBar style={styles.bar}>
       <ScrollView ref={scrollRef} horizontal accessibilityRole='tablist' showsHorizontalScrollIndicator={false} contentContainerStyle={styles.tabs}>
         {sheetNames.map((name, index) => (
           <Chip
@@ -36,5 +36,7 @@ export function SheetTabs ({ sheetNames, sheetIndex, onSelect }) {
 }
 
 const styles = StyleSheet.create({
+  // The tabs start under the sheet's first column, also on a wide screen.
+  bar: { width: '100%' },
   tabs: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.xs }
 })
