@@ -18,7 +18,9 @@ const FILE_ORDER_COLUMNS = {
 
 function describeFiles (source, { sortKey = 'name', sortDirection }) {
   if (source.fixedOrderColumn) return { ...source, orderColumns: [source.fixedOrderColumn], isDescending: false }
-  return { ...source, orderColumns: FILE_ORDER_COLUMNS[sortKey], isDescending: sortDirection === 'desc' }
+  // A unary plus hides a column's indexes from the planner.
+  const orderColumns = FILE_ORDER_COLUMNS[sortKey].map(column => source.ignoresOrderIndex ? `+${column}` : column)
+  return { ...source, orderColumns, isDescending: sortDirection === 'desc' }
 }
 
 // Directories have no size or type of their own, so those orders list them from A to Z.

@@ -33,7 +33,8 @@ async function isMajorityInRange ({ database }, { column, minValue }) {
 // Recent does after a first import, is filtered out of the whole library in that order, which stops when the page is full.
 async function describeRange (library, { column, minValue, isInListingOrder }) {
   const range = { from: NON_VAULT_FILES, where: `${column} >= ?`, params: [minValue] }
-  if (isInListingOrder || !await isMajorityInRange(library, { column, minValue })) return range
+  if (isInListingOrder) return range
+  if (!await isMajorityInRange(library, { column, minValue })) return { ...range, ignoresOrderIndex: true }
   const { from, params } = describeTypeGroups(Object.keys(TYPE_GROUP_LABELS))
   // The unary plus keeps the planner off the range's index.
   return { from, where: `+${column} >= ?`, params: [...params, minValue], excludedRange: { ...range, where: `${column} < ?` } }
@@ -74,8 +75,8 @@ const DESCRIBERS = {
 }
 
 /**
- * Returns { from, where, params, fixedOrderColumn?, directory?, typeGroups?, excludedRange? }. The files have the alias
- * `files`. excludedRange selects the rest of the library, when that is the smaller part.
+ * Returns { from, where, params, fixedOrderColumn?, ignoresOrderIndex?, directory?, typeGroups?, excludedRange? }. The files
+ * have the alias `files`. excludedRange selects the rest of the library, when that is the smaller part.
  */
 export async function describeSource (library, source, { sortKey } = {}) {
   return DESCRIBERS[source.type](library, source, sortKey)

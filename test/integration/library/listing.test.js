@@ -17,11 +17,11 @@ beforeAll(async () => {
   }
 })
 
-async function listPagedNames (listing, limit) {
+async function listPagedNames (listing, limit, listedLibrary = library) {
   const names = []
   let cursor = null
   do {
-    const page = await listItems(library, { listing, cursor, limit })
+    const page = await listItems(listedLibrary, { listing, cursor, limit })
     names.push(...page.items.map(item => item.name))
     cursor = page.nextCursor
   } while (cursor)
@@ -45,9 +45,11 @@ test('sorts by type, then by name', async () => {
     .toEqual(['élan.js', 'page 10.md', 'old.png', 'zebra.png', 'Page 2.txt'])
 })
 
-test.each(ORDERS)('small pages by %s %s join into the whole listing', async (sortKey, sortDirection) => {
-  const listing = { source: INBOX, sortKey, sortDirection }
-  expect(await listPagedNames(listing, 2)).toEqual(await listPagedNames(listing, 100))
+describe.each([INBOX, { type: 'category', categoryId: 'recent' }])('small pages of %j', source => {
+  test.each(ORDERS)('join into the whole listing by %s %s', async (sortKey, sortDirection) => {
+    const listing = { source, sortKey, sortDirection }
+    expect(await listPagedNames(listing, 2)).toEqual(await listPagedNames(listing, 100))
+  })
 })
 
 describe.each([INBOX, ...['images', 'code-and-text', 'recent'].map(categoryId => ({ type: 'category', categoryId }))])('the source %j', source => {
@@ -61,12 +63,19 @@ test('the Recent category leaves out a file added 8 days ago', async () => {
   expect(await listPagedNames({ source: { type: 'category', categoryId: 'recent' } }, 2)).toEqual(['élan.js', 'Page 2.txt', 'page 10.md', 'zebra.png'])
 })
 
+test('the Recent category pages through a minority of the library', async () => {
+  const minorityLibrary = await createTestLibrary()
+  for (const name of ['1', '2', '3']) await importTestFile({ ...minorityLibrary, getTime: () => Date.now() - 8 * DAY_MS }, { name })
+  for (const name of ['b', 'a']) await importTestFile(minorityLibrary, { name })
+  expect(await listPagedNames({ source: { type: 'category', categoryId: 'recent' } }, 1, minorityLibrary)).toEqual(['a', 'b'])
+})
+
 test('the Recent category totals leave out a file added 8 days ago', async () => {
   expect(await getListingTotals(library, { source: { type: 'category', categoryId: 'recent' } })).toEqual({ fileCount: 4, sizeBytes: 10 })
 })
 
-test('a category that holds few of the files reads only its range', async () => {
-  const plan = await explainFileQuery({ source: { type: 'category', categoryId: 'large-files' }, sortKey: 'name' })
+test.each(ORDERS)('a category that holds few of the files reads only its range, by %s %s', async (sortKey, sortDirection) => {
+  const plan = await explainFileQuery({ source: { type: 'category', categoryId: 'large-files' }, sortKey, sortDirection })
   expect(plan[0]).toMatch(/^SEARCH files USING INDEX \w+ \(size_bytes>\?\)/)
 })
 
