@@ -2,7 +2,7 @@
 
 import { executeDurableBatch } from '#src/core/database/execute-durable-batch.js'
 import { AppError } from '#src/core/errors.js'
-import { correctPhotoExtension, detectFormat } from '#src/core/formats/detect-format.js'
+import { detectFormat } from '#src/core/formats/detect-format.js'
 import { createId } from '#src/core/utilities/create-id.js'
 
 import { requireDirectory } from './get-items.js'
@@ -33,7 +33,7 @@ async function stageSource (library, { source, stagingDirectory, target, importe
         userMessage: 'This document is a folder of files. Compress it in Files, then import the zip.'
       })
     }
-    const name = sanitizeName(importedFrom === 'photos' ? await correctPhotoExtension(fileSystem, { name: source.name, path: stagedPath }) : source.name)
+    const name = sanitizeName(source.name)
     const createdAt = library.getTime()
     return {
       ...await detectFormat(fileSystem, { name, path: stagedPath }),
