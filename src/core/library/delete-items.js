@@ -5,6 +5,7 @@ import { AppError } from '#src/core/errors.js'
 
 import { completePendingDeletions } from './pending-deletions.js'
 import { completePendingRelocations } from './pending-relocations.js'
+import { buildTokenDeletionPreparation } from './prepare-token-deletion.js'
 import { assertSelectionAccessible, readSelectedDirectories } from './read-selection.js'
 import { listSelectedFileIds, withSelection } from './selection-sql.js'
 import { withReservedSpace } from './space-reserve.js'
@@ -26,6 +27,7 @@ async function deleteSelectedFiles (library, { selection, directoryStatement, on
     // Until then, a file's bytes may not be at the path that its row names.
     await completePendingRelocations(library)
     await executeDurableBatch(library.database, [
+      buildTokenDeletionPreparation(selection),
       withSelection(selection, 'INSERT INTO pending_deletions SELECT id, relative_path FROM files WHERE id IN selected_files'),
       { sql: 'DELETE FROM files WHERE id IN (SELECT file_id FROM pending_deletions)' },
       directoryStatement

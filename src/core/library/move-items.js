@@ -7,6 +7,7 @@ import { createDepthError, MAX_DIRECTORY_DEPTH } from './create-directory.js'
 import { findAncestors, requireDirectory } from './get-items.js'
 import { buildUpdate, getNameColumns } from './item-statements.js'
 import { completePendingRelocations } from './pending-relocations.js'
+import { buildTokenDeletionPreparation } from './prepare-token-deletion.js'
 import { readSelectedItems } from './read-selection.js'
 import { createNameResolver } from './resolve-name-conflicts.js'
 import { listSelectedFileIds, withSelection } from './selection-sql.js'
@@ -45,6 +46,7 @@ function buildBoundaryStatements (selection, target) {
   const isVault = Number(target.isVault)
   const newPath = `'${target.isVault ? 'vault/' : 'files/'}' || substr(relative_path, 7)`
   return [
+    buildTokenDeletionPreparation(selection),
     withSelection(selection, `INSERT INTO pending_relocations SELECT id, relative_path, ${newPath} FROM files WHERE id IN selected_files`),
     withSelection(selection, 'UPDATE directories SET is_vault = ? WHERE id IN selected_directories', [isVault]),
     withSelection(
