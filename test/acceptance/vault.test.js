@@ -32,6 +32,7 @@ test('acceptance 7: a photo moved to the vault leaves Browse, Search and Images,
 
 test('acceptance 8: with auto-lock set to immediate, returning from the background shows the unlock prompt', async () => {
   const { page } = await openApp()
+  await page.evaluate(() => window.sheaf.updateSettings({ autoLockSeconds: 0 }))
   await openVault(page, [{ name: 'secret.txt' }])
   await getRow(page, 'secret.txt').waitFor()
 

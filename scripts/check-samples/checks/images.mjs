@@ -5,12 +5,18 @@ import assert from 'node:assert/strict'
 import { openSeededFile, readImage, waitForImage } from '#dev/automation/viewer.js'
 
 const formatDimensions = ({ width, height }) => `${width}x${height}`
-const getArea = dimensions => dimensions.split('x').reduce((width, height) => width * height)
+const formatAspectRatio = ({ width, height }) => (width / height).toFixed(2)
+const getArea = ({ width, height }) => width * height
+
+function parseDimensions (text) {
+  const [width, height] = text.split('x').map(Number)
+  return { width, height }
+}
 
 // A RAW file's dimensions are those of its sensor image, unless the preview is larger.
 function getExpectedDimensions (expected) {
-  const sourceSize = expected.display_size ?? expected.stored_size
-  const displayedSize = expected.largest_preview?.size ?? sourceSize
+  const sourceSize = parseDimensions(expected.display_size ?? expected.stored_size)
+  const displayedSize = expected.largest_preview ? parseDimensions(expected.largest_preview.size) : sourceSize
   return { displayedSize, storedSize: getArea(sourceSize) > getArea(displayedSize) ? sourceSize : displayedSize }
 }
 
@@ -27,12 +33,12 @@ async function checkImage ({ name, path, expected }, { openApp }) {
   const { displayedSize, storedSize } = getExpectedDimensions(expected)
   const image = await readImage(await waitForImage(page, name))
   // An SVG is rasterized at a fixed size, so only its shape is comparable.
-  if (expected.type === 'SVG') assert.equal((image.width / image.height).toFixed(2), displayedSize.split('x').reduce((width, height) => width / height).toFixed(2))
-  else assert.equal(formatDimensions(image), displayedSize)
+  const formatSize = expected.type === 'SVG' ? formatAspectRatio : formatDimensions
+  assert.equal(formatSize(image), formatSize(displayedSize))
 
   await page.locator('[data-testid="file-thumbnail"] img').waitFor({ state: 'attached' })
   const [storedFile] = await page.evaluate(name => window.sheaf.findFiles(name), name)
-  assert.equal(formatDimensions(storedFile), storedSize)
+  assert.equal(formatDimensions(storedFile), formatDimensions(storedSize))
 
   if (expected.type === 'TIFF' && expected.frame_count > 1) await page.getByText(`Page 1 of ${expected.frame_count}`).waitFor()
 }
