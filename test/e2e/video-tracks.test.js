@@ -111,6 +111,13 @@ test('a file from the system picker is shown, and again when the video is reopen
   expect(await getButton(page, 'Subtitles: Svenska').count()).toBe(1)
 })
 
+test('the encoding list opens at its top after the subtitle options were scrolled', async () => {
+  const page = await openEpisodeAt(12_000, { viewport: { width: 320, height: 568 } })
+  await tapButton(page, /^Subtitles:/)
+  await tapButton(page, /^Encoding/)
+  expect((await getButton(page, 'Back to subtitles').boundingBox()).y).toBeGreaterThan((await getDialog(page).boundingBox()).y)
+})
+
 test('the subtitle picker stays usable after a rotation', async () => {
   const page = await openEpisodeAt(12_000)
   await tapButton(page, /^Subtitles:/)

@@ -2,6 +2,7 @@
 // The stage keeps its position in the tree in both layouts, so that rotating does not restart the engine.
 
 import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { Page } from '#src/components/layout/page.js'
 import { useOverlays } from '#src/components/overlay/use-overlays.js'
@@ -11,6 +12,7 @@ import { useBackHandler } from '#src/hooks/use-back-handler.js'
 import { useControlsVisibility } from '#src/hooks/video/use-controls-visibility.js'
 import { useVideoPlayer } from '#src/hooks/video/use-video-player.js'
 import { useVideoSequence } from '#src/hooks/video/use-video-sequence.js'
+import { sizes } from '#src/styles/spacing.js'
 
 import { FullScreenControls } from './controls/full-screen-controls.js'
 import { InlineControls } from './controls/inline-controls.js'
@@ -100,9 +102,18 @@ export function VideoPlayer ({ file, listing, setup, preferences, isFullScreen, 
         {hasOverlayControls && <FullScreenControls {...controlProps} summary={sequence.summary} visibility={visibility} />}
         {isLocked && visibility.isVisible && <LockOverlay onUnlock={() => setLocked(false)} />}
       </VideoStage>
-      {!isFullScreen && !isSearching && <InlineControls {...controlProps} />}
-      {!isFullScreen && <TranscriptSection {...controlProps} query={isSearching ? transcriptQuery : null} onQueryChange={setTranscriptQuery} />}
+      {!isFullScreen && (
+        <View style={styles.column}>
+          {!isSearching && <InlineControls {...controlProps} />}
+          <TranscriptSection {...controlProps} query={isSearching ? transcriptQuery : null} onQueryChange={setTranscriptQuery} />
+        </View>
+      )}
       <TrackSheet {...controlProps} tab={sheetTab} isSidePanel={isLandscape} height={sheetHeight} />
     </Page>
   )
 }
+
+const styles = StyleSheet.create({
+  // As wide as the track sheet, which then covers it on a tablet too.
+  column: { flex: 1, width: '100%', maxWidth: sizes.sheetWidth, alignSelf: 'center' }
+})

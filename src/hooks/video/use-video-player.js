@@ -2,7 +2,6 @@
 
 import { useState } from 'react'
 
-import { useDebouncedValue } from '#src/hooks/use-debounced-value.js'
 import { useSettings } from '#src/hooks/use-settings.js'
 import { useVaultActivity } from '#src/hooks/use-vault-activity.js'
 
@@ -14,8 +13,6 @@ import { useVideoPlayback } from './use-video-playback.js'
 import { useVideoTracks } from './use-video-tracks.js'
 
 const HOLD_RATE = 2
-// libVLC can report the picture's size a moment after the sound has started.
-const VIDEO_SIZE_TIMEOUT_MS = 1000
 
 export function useVideoPlayer ({ file, setup, preferences }) {
   const [{ subtitleTextScale }] = useSettings()
@@ -29,8 +26,6 @@ export function useVideoPlayer ({ file, setup, preferences }) {
   const content = useSubtitleContent({ subtitle: tracks.subtitle, textScale: subtitleTextScale })
   const delayMs = tracks.subtitle?.delayMs ?? 0
   const cueClock = useCueClock({ clock, cueIndex: content.cueIndex, delayMs, rate: isPlaying ? rate : 0 })
-  const lacksVideoTrack = media !== null && !tracks.hasVideoTrack
-  const isAudioOnly = useDebouncedValue(lacksVideoTrack, VIDEO_SIZE_TIMEOUT_MS) && lacksVideoTrack
 
   useSavedPosition({ fileId: file.id, clock, isPlaying })
   useKeepAwake(isPlaying)
@@ -44,7 +39,6 @@ export function useVideoPlayer ({ file, setup, preferences }) {
   return {
     file,
     media,
-    isAudioOnly,
     rate,
     playback,
     tracks,

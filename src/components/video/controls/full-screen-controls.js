@@ -23,7 +23,27 @@ import { VideoHeader } from './video-header.js'
 
 export const FULL_SCREEN_FOOTER_HEIGHT = 2 * sizes.touchTarget
 
-// A narrow footer has no room for Previous and Next beside the track labels, so they join the transport.
+// A narrower footer has room only for the tracks: Previous and Next join the transport, and Fit stays in the header's menu.
+const MIN_WIDE_WIDTH = 640
+
+function WideOptions ({ preferences, actions }) {
+  const { openPrevious, openNext, toggleFitMode } = actions
+  const isFilling = preferences.fitMode === 'fill'
+  return (
+    <>
+      <OptionButton
+        icon={Scan}
+        value={isFilling ? 'Fill' : 'Fit'}
+        color={isFilling ? 'accent' : 'text'}
+        label={isFilling ? 'Fit to screen' : 'Fill screen'}
+        onPress={toggleFitMode}
+      />
+      {openPrevious && <OptionButton icon={SkipBack} value='Previous' label='Previous video' onPress={openPrevious} />}
+      {openNext && <OptionButton icon={SkipForward} value='Next' label='Next video' onPress={openNext} />}
+    </>
+  )
+}
+
 function SequenceButton (props) {
   const styles = useStyles()
   return <IconButton size={20} isDisabled={!props.onPress} style={styles.sequenceButton} {...props} />
@@ -32,13 +52,13 @@ function SequenceButton (props) {
 export function FullScreenControls ({ player, preferences, actions, summary, visibility }) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
-  const isWide = useWindowDimensions().width >= sizes.wideLayout
+  const isWide = useWindowDimensions().width >= MIN_WIDE_WIDTH
   const { file, media, playback } = player
   const { clock, isPlaying, isEnded, seekTo, skipBy, togglePlayback } = playback
-  const { openPrevious, openNext, setFullScreen, setLocked, toggleFitMode } = actions
+  const { openPrevious, openNext, setFullScreen, setLocked } = actions
   const { showControls, setPinned } = visibility
-  const subtitle = [file.extension.toUpperCase(), media?.videoSize?.height > 0 && formatResolution(media.videoSize), summary].filter(Boolean).join(' · ')
-  const isFilling = preferences.fitMode === 'fill'
+  const subtitle = [file.extension.toUpperCase(), media?.videoSize?.height > 0 && formatResolution(media.videoSize), isWide && summary].filter(Boolean).join(' · ')
+  const exitButton = preferences.isFullScreenRequested && <IconButton icon={Minimize} size={20} label='Exit full screen' onPress={() => setFullScreen(false)} />
   const sideInset = Math.max(insets.left, insets.right, isWide ? spacing.xl : 0)
 
   return (
@@ -53,7 +73,7 @@ export function FullScreenControls ({ player, preferences, actions, summary, vis
         </View>
       )}
       <VideoHeader player={player} preferences={preferences} actions={actions} subtitle={subtitle} style={styles.bar}>
-        {preferences.isFullScreenRequested && <IconButton icon={Minimize} size={20} label='Exit full screen' onPress={() => setFullScreen(false)} />}
+        {isWide && exitButton}
         <IconButton icon={LockOpen} size={20} label='Lock controls' onPress={() => setLocked(true)} />
       </VideoHeader>
       <View style={styles.bar}>
@@ -61,15 +81,7 @@ export function FullScreenControls ({ player, preferences, actions, summary, vis
         <View style={[styles.options, isWide && styles.wideOptions]}>
           <TrackButtons player={player} preferences={preferences} actions={actions} />
           <View style={styles.spacer} />
-          <OptionButton
-            icon={Scan}
-            value={isWide && (isFilling ? 'Fill' : 'Fit')}
-            color={isFilling ? 'accent' : 'text'}
-            label={isFilling ? 'Fit to screen' : 'Fill screen'}
-            onPress={toggleFitMode}
-          />
-          {isWide && openPrevious && <OptionButton icon={SkipBack} value='Previous' label='Previous video' onPress={openPrevious} />}
-          {isWide && openNext && <OptionButton icon={SkipForward} value='Next' label='Next video' onPress={openNext} />}
+          {isWide ? <WideOptions preferences={preferences} actions={actions} /> : exitButton}
         </View>
       </View>
     </View>
@@ -85,7 +97,7 @@ const useStyles = createStyles(({ colors }) => ({
   // On Android, Gesture Handler passes a touch through a view without a background, which would also hide the controls.
   bar: { backgroundColor: applyOpacity(colors.surface, 0.01) },
   timeline: { paddingHorizontal: spacing.page },
-  options: { flexDirection: 'row', paddingHorizontal: spacing.sm },
-  wideOptions: { gap: spacing.sm },
+  options: { flexDirection: 'row', paddingLeft: spacing.sm, paddingRight: spacing.xs },
+  wideOptions: { gap: spacing.sm, paddingRight: spacing.sm },
   spacer: { flex: 1 }
 }))

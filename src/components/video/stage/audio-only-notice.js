@@ -1,5 +1,7 @@
 // Fills the stage for a video file that has sound but no picture, with its cover art or the drawn record.
 
+import { skipToken } from '@reduxjs/toolkit/query'
+import { useEffect, useState } from 'react'
 import { View } from 'react-native'
 
 import { CoverArt } from '#src/components/audio/cover-art.js'
@@ -10,10 +12,20 @@ import { spacing } from '#src/styles/spacing.js'
 import { MAX_BAR_FONT_SCALE } from '#src/styles/typography.js'
 
 const COVER_FRACTION = 0.62
+// libVLC can report the picture's size a moment after the sound has started.
+const VIDEO_SIZE_TIMEOUT_MS = 1000
 
 export function AudioOnlyNotice ({ file, stageSize, hasCaption }) {
   const styles = useStyles()
-  const { data: coverArtPath, isLoading } = useGetCoverArtPathQuery({ file })
+  const [isVisible, setIsVisible] = useState(false)
+  const { data: coverArtPath, isLoading } = useGetCoverArtPathQuery(isVisible ? { file } : skipToken)
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsVisible(true), VIDEO_SIZE_TIMEOUT_MS)
+    return () => clearTimeout(timeoutId)
+  }, [])
+
+  if (!isVisible) return null
   const coverSize = Math.round(Math.min(stageSize.width, stageSize.height) * COVER_FRACTION)
   return (
     <View style={[styles.notice, stageSize]}>

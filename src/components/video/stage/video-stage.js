@@ -17,7 +17,7 @@ export function VideoStage ({ player, size, fitMode, aspectRatio, isFullScreen, 
   const styles = useStyles()
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
-  const { media, playback, subtitles } = player
+  const { media, playback, tracks, subtitles } = player
   const pictureHeight = fitMode === 'fill' ? size.height : Math.min(size.height, size.width / aspectRatio)
   const subtitleInsets = {
     top: (isFullScreen ? insets.top : 0) + (hasControls ? sizes.header : 0),
@@ -28,7 +28,7 @@ export function VideoStage ({ player, size, fitMode, aspectRatio, isFullScreen, 
     <View style={[styles.stage, size]}>
       <VideoEngine key={playback.engineKey} player={player} fitMode={fitMode} onFailure={onFailure} />
       {!media && !hasControls && <ActivityIndicator accessibilityLabel='Loading video' color={colors.accent} size='large' style={StyleSheet.absoluteFill} />}
-      {player.isAudioOnly && <AudioOnlyNotice file={player.file} stageSize={size} hasCaption={!hasControls} />}
+      {media && !tracks.hasVideoTrack && <AudioOnlyNotice file={player.file} stageSize={size} hasCaption={!hasControls} />}
       {hasControls && <EdgeShade />}
       {media && subtitles.isDrawnByApp && !playback.isEnded && (
         <SubtitleOverlay

@@ -1,7 +1,7 @@
 // A sheet that slides in from the right, for landscape, where a bottom sheet would cover the picture.
 
 import X from 'lucide-react-native/icons/x'
-import { ScrollView, View } from 'react-native'
+import { View } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -25,13 +25,13 @@ function Panel ({ progress, isOpen, onClose, label, header, children }) {
       aria-modal={isOpen}
       accessibilityLabel={label}
       onAccessibilityEscape={onClose}
-      style={[styles.panel, { width, paddingTop: insets.top + spacing.md, paddingRight: insets.right }, slideStyle]}
+      style={[styles.panel, { width, paddingTop: insets.top + spacing.md, paddingRight: insets.right, paddingBottom: insets.bottom }, slideStyle]}
     >
       <View style={styles.header}>
         {header}
         <IconButton icon={X} size={20} label='Close' onPress={onClose} style={styles.close} />
       </View>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={{ paddingBottom: insets.bottom }}>{children}</ScrollView>
+      {children}
     </Animated.View>
   )
 }

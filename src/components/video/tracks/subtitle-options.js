@@ -1,20 +1,12 @@
 // The subtitles tab of the track sheet: the tracks, then delay, text size and encoding.
 
 import Plus from 'lucide-react-native/icons/plus'
-import { useState } from 'react'
 
-import { EncodingOptions } from './encoding-options.js'
 import { OptionRow } from './option-row.js'
 import { SubtitleAdjustments } from './subtitle-adjustments.js'
 
-export function SubtitleOptions ({ tracks, subtitles, onLoadFile }) {
-  const [isChoosingEncoding, setIsChoosingEncoding] = useState(false)
-  const { subtitleTracks, subtitleTrack, subtitle } = tracks
-
-  if (isChoosingEncoding && subtitle) {
-    return <EncodingOptions encoding={subtitle.encoding} onChange={encoding => tracks.updateSubtitleSettings({ encoding })} onBack={() => setIsChoosingEncoding(false)} />
-  }
-
+export function SubtitleOptions ({ tracks, subtitles, onLoadFile, onChooseEncoding }) {
+  const { subtitleTracks, subtitleTrack } = tracks
   return (
     <>
       <OptionRow label='Off' isSelected={!subtitleTrack} onPress={() => tracks.chooseTrack('subtitle', null)} />
@@ -24,7 +16,7 @@ export function SubtitleOptions ({ tracks, subtitles, onLoadFile }) {
         return <OptionRow key={track.key} label={track.label} value={value} isSelected={isSelected} onPress={() => tracks.chooseTrack('subtitle', track)} />
       })}
       <OptionRow icon={Plus} label='Load subtitle file…' color='textSecondary' onPress={onLoadFile} />
-      <SubtitleAdjustments tracks={tracks} subtitles={subtitles} onChooseEncoding={() => setIsChoosingEncoding(true)} />
+      <SubtitleAdjustments tracks={tracks} subtitles={subtitles} onChooseEncoding={onChooseEncoding} />
     </>
   )
 }

@@ -19,6 +19,9 @@ import { useListLoadableSubtitlesQuery } from '#src/store/video/endpoints.js'
 import { loadLibrarySubtitle, loadPickedSubtitle } from '#src/store/video/thunks.js'
 import { spacing } from '#src/styles/spacing.js'
 
+// Fixed, so that filtering does not move the field.
+const SHEET_HEIGHT = 560
+
 function describeList ({ files, error, nameFilter }) {
   if (error) return error.userMessage
   if (files?.length === 0) return nameFilter ? 'No subtitle file has that name.' : 'No subtitle files yet. SRT, ASS, SSA and WebVTT files work.'
@@ -40,7 +43,7 @@ export function SubtitlePickerSheet ({ videoFile, isOpen, onClose }) {
   }
 
   return (
-    <Sheet isOpen={isOpen} onClose={() => onClose()} title='Load subtitle file' height='75%'>
+    <Sheet isOpen={isOpen} onClose={() => onClose()} title='Load subtitle file' scalableHeight={SHEET_HEIGHT}>
       <Divider />
       <Row hasChevron icon={FolderOpen} label='Choose from Files' isDisabled={isLoading} onPress={() => loadFile(loadPickedSubtitle({ videoFile }))} />
       <SectionLabel label={videoFile.isVault ? 'In the vault' : 'In your library'} />

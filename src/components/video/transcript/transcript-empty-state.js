@@ -32,5 +32,5 @@ export function TranscriptEmptyState ({ player, actions }) {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
   title: { textAlign: 'center', textTransform: 'uppercase' },
-  message: { maxWidth: 320, marginBottom: spacing.xs, textAlign: 'center' }
+  message: { maxWidth: 272, marginBottom: spacing.xs, textAlign: 'center' }
 })
