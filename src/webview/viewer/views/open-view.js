@@ -11,7 +11,7 @@ const addStatus = (view, status) => ({ ...view, status: { ...view.status, ...sta
 const openOfficeTextView = createReadingView('openOfficeTextView')
 
 async function openLegacyView (context, request) {
-  return addStatus(await openOfficeTextView(context, request), { notice: 'Text only. This older format is shown without its layout and pictures.' })
+  return addStatus(await openOfficeTextView(context, request), { notice: 'Text only. This older format’s layout and pictures aren’t shown.' })
 }
 
 function pairWithReadingView (mode, openLayoutView, openReadingView) {
