@@ -1,6 +1,7 @@
 // The open-source software that ships in the app. scripts/generate-licenses.mjs writes the list.
 
 import { FlashList } from '@shopify/flash-list'
+import { StyleSheet } from 'react-native'
 
 import { Divider } from '#src/components/common/divider.js'
 import { Row } from '#src/components/common/row.js'
@@ -10,7 +11,7 @@ import { Page } from '#src/components/layout/page.js'
 import { useOverlays } from '#src/components/overlay/use-overlays.js'
 import { LicenseSheet } from '#src/components/settings/license-sheet.js'
 import { useScrollRestoration } from '#src/hooks/use-scroll-restoration.js'
-import { spacing } from '#src/styles/spacing.js'
+import { sizes, spacing } from '#src/styles/spacing.js'
 
 import licenseList from '../../assets/licenses/packages.json'
 
@@ -44,8 +45,13 @@ export function LicensesPage () {
         keyExtractor={item => item.heading ?? item.name}
         getItemType={item => item.heading ? 'heading' : 'row'}
         renderItem={renderItem}
+        style={styles.list}
         {...scrollProps}
       />
     </Page>
   )
 }
+
+const styles = StyleSheet.create({
+  list: { width: '100%', maxWidth: sizes.wideLayout, alignSelf: 'center' }
+})

@@ -16,6 +16,7 @@ export const scenes = [
     name: 'main',
     async arrange (page) {
       await enableVault(page)
+      await waitUntilIndexed(page)
       await openSettings(page)
     }
   },

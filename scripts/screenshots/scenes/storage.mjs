@@ -2,6 +2,7 @@
 
 import { seedFiles } from '#dev/automation/files.js'
 import { openTab } from '#dev/automation/organize.js'
+import { VAULT_DIRECTORY_ID } from '#src/core/library/system-directories.js'
 
 const openStorage = page => openTab(page, 'Storage')
 
@@ -31,6 +32,14 @@ export const scenes = [
     }
   },
   { name: 'empty', options: { library: 'empty' }, arrange: openStorage },
+  {
+    name: 'vault-only',
+    options: { library: 'empty' },
+    async arrange (page) {
+      await seedFiles(page, [{ name: 'Recovery codes.txt' }], { directoryId: VAULT_DIRECTORY_ID })
+      await openStorage(page)
+    }
+  },
   {
     name: 'scanning',
     async arrange (page) {

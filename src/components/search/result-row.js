@@ -55,15 +55,15 @@ const styles = StyleSheet.create({
   row: {
     minHeight: sizes.fileRow,
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.md,
     paddingLeft: spacing.page,
     paddingRight: sizes.touchTarget + spacing.xs,
     paddingVertical: spacing.sm
   },
   menuButton: { position: 'absolute', top: (sizes.fileRow - sizes.touchTarget) / 2, right: spacing.xs },
-  snippetRow: { alignItems: 'flex-start', paddingVertical: 10 },
-  lines: { flex: 1, gap: spacing.xxs },
+  snippetRow: { paddingVertical: 10 },
+  lines: { flex: 1, minHeight: sizes.thumbnail, justifyContent: 'center', gap: spacing.xxs },
   details: { flexDirection: 'row', alignItems: 'center', gap: 7 },
   path: { flexShrink: 1 },
   detail: { flexDirection: 'row', alignItems: 'center', gap: 7 }

@@ -61,7 +61,7 @@ function GroupHeading ({ group, onKeepOne }) {
 function DuplicateRow ({ file, isSelected, onToggle }) {
   const styles = useStyles()
   const openFile = useOpenFile()
-  const detail = `${file.directoryName} · ${formatSize(file.sizeBytes)}`
+  const detail = `${file.directoryPath} · ${formatSize(file.sizeBytes)}`
   return (
     <View style={[styles.row, isSelected && styles.selectedRow]}>
       <Touchable accessibilityRole='checkbox' aria-checked={isSelected} label={`${file.name}, ${detail}`} onPress={onToggle} style={styles.file}>
@@ -69,7 +69,7 @@ function DuplicateRow ({ file, isSelected, onToggle }) {
         <FileThumbnail file={file} />
         <View style={styles.labels}>
           <FileName name={file.name} canWrap />
-          <Text variant='meta' numberOfLines={2}>{detail}</Text>
+          <Text variant='meta'>{detail}</Text>
         </View>
       </Touchable>
       <IconButton icon={Eye} size={20} color='textSecondary' label={`Open ${file.name}`} onPress={() => openFile(file)} />

@@ -32,7 +32,9 @@ export function DuplicatesSummary () {
         </Row>
       )}
       {isChecking && <ScanProgress progress={scan.progress} style={[styles.row, styles.scan]} />}
-      {!hasDuplicates && !isChecking && !error && <Row label='No duplicates' detail='Every file is stored once' style={styles.row} />}
+      {!hasDuplicates && !isChecking && !error && (
+        <Row label='No duplicates' detail={scan.unreadableCount > 0 ? 'Among the files that could be read' : 'Every file is stored once'} style={styles.row} />
+      )}
       {error && (
         <Row label='Couldn’t check' detail={error.userMessage} style={styles.row}>
           <Button variant='secondary' label='Retry' onPress={() => scan.retry()} style={styles.button} />
@@ -50,6 +52,6 @@ export function describeDuplicateTotals ({ groupCount, fileCount }) {
 const styles = StyleSheet.create({
   section: { marginBottom: spacing.sm },
   row: { minHeight: 66, paddingBottom: spacing.md },
-  scan: { justifyContent: 'center', paddingHorizontal: spacing.lg },
+  scan: { justifyContent: 'center', paddingTop: spacing.md, paddingHorizontal: spacing.lg },
   button: { minHeight: sizes.touchTarget }
 })

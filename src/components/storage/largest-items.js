@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
   ranking: { marginBottom: spacing.sm },
   heading: { minHeight: sizes.touchTarget, marginTop: 0 },
   link: { alignItems: 'flex-end', justifyContent: 'center' },
-  row: { minHeight: sizes.fileRow, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.page, paddingVertical: spacing.xs },
+  row: { minHeight: sizes.fileRow, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.page, paddingVertical: spacing.sm },
   details: { flex: 1, gap: spacing.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   name: { flex: 1 }

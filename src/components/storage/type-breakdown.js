@@ -36,7 +36,9 @@ export function TypeBreakdown ({ typeTotals, sizeBytes }) {
       <View style={[cellStyle, styles.ringCell]}>
         <RingChart typeTotals={typeTotals} sizeBytes={sizeBytes} size={Math.min(RING_SIZE, columnWidth)} onSelect={openTypeGroup} />
       </View>
-      <View style={cellStyle}>{entries.slice(0, ENTRY_COUNT_BESIDE_RING)}</View>
+      <View style={cellStyle}>
+        {entries.length > 0 ? entries.slice(0, ENTRY_COUNT_BESIDE_RING) : <Text variant='secondary'>Vault files are left out of this chart.</Text>}
+      </View>
       {entries.slice(ENTRY_COUNT_BESIDE_RING).map(entry => <View key={entry.key} style={cellStyle}>{entry}</View>)}
     </View>
   )

@@ -1,23 +1,13 @@
 // Paging for search results. A search selects row ids only; whole rows are read for one page.
 
+import { DIRECTORY_PATH_SQL } from '#src/core/library/directory-path.js'
 import { toFile } from '#src/core/library/records.js'
-import { ROOT_DIRECTORY_ID } from '#src/core/library/system-directories.js'
 
 export const PAGE_SIZE = 20
 // Counting every match of a common word would cost more than the search.
 const MAX_COUNTED_MATCHES = 100
 
 export const getRowIdLimit = offset => Math.max(MAX_COUNTED_MATCHES, offset + PAGE_SIZE) + 1
-
-// "Work / Finance": the directory's ancestors below the root.
-const DIRECTORY_PATH = `(
-  WITH RECURSIVE ancestors (parent_id, path) AS (
-    SELECT parent_id, name FROM directories WHERE id = files.directory_id
-    UNION ALL
-    SELECT parent.parent_id, parent.name || ' / ' || path FROM ancestors JOIN directories AS parent ON parent.id = ancestors.parent_id
-  )
-  SELECT path FROM ancestors WHERE parent_id = '${ROOT_DIRECTORY_ID}' LIMIT 1
-)`
 
 /** Runs selectSql, which selects row_id. One JSON array crosses the native boundary faster than a row for each id. */
 export async function queryRowIds ({ database }, selectSql, params) {
@@ -28,7 +18,7 @@ export async function queryRowIds ({ database }, selectSql, params) {
 async function readResults ({ database }, column, values) {
   if (values.length === 0) return []
   const rows = await database.query(
-    `SELECT files.*, ${DIRECTORY_PATH} AS directory_path
+    `SELECT files.*, ${DIRECTORY_PATH_SQL} AS directory_path
      FROM json_each(?) AS ids CROSS JOIN non_vault_files AS files ON files.${column} = ids.value ORDER BY ids.key`,
     [JSON.stringify(values)]
   )

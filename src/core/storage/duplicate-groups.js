@@ -1,5 +1,6 @@
 // Groups of files with the same SHA-256, read from the hashes that scanDuplicates stored.
 
+import { DIRECTORY_PATH_SQL } from '#src/core/library/directory-path.js'
 import { toFile } from '#src/core/library/records.js'
 import { INBOX_DIRECTORY_ID } from '#src/core/library/system-directories.js'
 
@@ -20,23 +21,22 @@ export async function getDuplicateTotals (library) {
 }
 
 /**
- * Returns [{ sha256, reclaimableBytes, files }], most reclaimable first. Each file gains directoryName.
+ * Returns [{ sha256, reclaimableBytes, files }], most reclaimable first. Each file gains directoryPath.
  * A group's first file is the one to keep: one in a collection, else one outside the Inbox, else the oldest.
  */
 export async function listDuplicateGroups (library, { limit = MAX_LISTED_GROUP_COUNT } = {}) {
   const rows = await library.database.query(
-    `SELECT file.*, reclaimable_bytes, directory.name AS directory_name
+    `SELECT files.*, reclaimable_bytes, ${DIRECTORY_PATH_SQL} AS directory_path
       FROM (${GROUPS} ORDER BY reclaimable_bytes DESC, sha256 LIMIT ?) AS duplicates
-      CROSS JOIN non_vault_files AS file ON file.sha256 = duplicates.sha256
-      CROSS JOIN non_vault_directories AS directory ON directory.id = file.directory_id
-      ORDER BY reclaimable_bytes DESC, file.sha256,
-        NOT EXISTS (SELECT 1 FROM collection_items WHERE file_id = file.id), file.directory_id = ?, file.created_at, file.row_id`,
+      CROSS JOIN non_vault_files AS files ON files.sha256 = duplicates.sha256
+      ORDER BY reclaimable_bytes DESC, files.sha256,
+        NOT EXISTS (SELECT 1 FROM collection_items WHERE file_id = files.id), files.directory_id = ?, files.created_at, files.row_id`,
     [limit, INBOX_DIRECTORY_ID]
   )
   const groups = []
   for (const row of rows) {
     if (groups.at(-1)?.sha256 !== row.sha256) groups.push({ sha256: row.sha256, reclaimableBytes: row.reclaimable_bytes, files: [] })
-    groups.at(-1).files.push({ ...toFile(row), directoryName: row.directory_name })
+    groups.at(-1).files.push({ ...toFile(row), directoryPath: row.directory_path })
   }
   return groups
 }

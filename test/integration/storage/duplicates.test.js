@@ -94,6 +94,15 @@ test('the file to keep is one outside the Inbox', async () => {
   expect(await findGroupNames()).toEqual([['filed.bin', '0.bin']])
 })
 
+test('a copy has the whole path of its directory', async () => {
+  const photos = await createTestDirectory(library, 'Photos', (await createTestDirectory(library, 'Backup')).id)
+  await importContents('same')
+  await importTestFile(library, { name: 'a.bin', content: 'same', directoryId: photos.id })
+  await scanDuplicates(library)
+  const [{ files }] = await listDuplicateGroups(library)
+  expect(files.map(file => file.directoryPath)).toEqual(['Backup / Photos', 'Inbox'])
+})
+
 test('deleting one of two copies removes the group', async () => {
   const [file] = await importContents('same', 'same')
   await scanDuplicates(library)
