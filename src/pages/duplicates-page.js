@@ -26,6 +26,7 @@ export function DuplicatesPage () {
   const { data: groups = [], error, isFetching, refetch } = useListDuplicateGroupsQuery()
   const [selectedIds, setSelectedIds] = useState(() => new Set())
   const selection = describeSelection(selectedIds, groups)
+  const listedFileCount = groups.reduce((sum, group) => sum + group.files.length, 0)
 
   function renderBody () {
     if (error) return <ErrorState error={error} onRetry={refetch} />
@@ -39,8 +40,8 @@ export function DuplicatesPage () {
     <Page>
       <BackHeader title='Duplicates' subtitle={totals?.groupCount > 0 && describeDuplicateTotals(totals)} hasDivider />
       {scan.progress && <ScanProgress progress={scan.progress} style={styles.scan} />}
-      {groups.length > 0 && totals?.groupCount > groups.length && !isFetching && (
-        <Banner message={`These ${groups.length} groups free the most. More appear as you clear them.`} />
+      {listedFileCount > 0 && totals?.fileCount > listedFileCount && !isFetching && (
+        <Banner message='These copies free the most. More appear as you clear them.' />
       )}
       {renderBody()}
       {selection.fileIds.length > 0 && <DuplicateActionBar selection={selection} onClear={() => setSelectedIds(new Set())} />}

@@ -50,7 +50,7 @@ export function DuplicateList ({ groups, selectedIds, onChange }) {
 function GroupHeading ({ group, onKeepOne }) {
   const styles = useStyles()
   return (
-    <SectionLabel label={`${formatCount(group.files.length, 'copy', 'copies')} · frees ${formatSize(group.reclaimableBytes)}`}>
+    <SectionLabel label={`${formatCount(group.fileCount, 'copy', 'copies')} · frees ${formatSize(group.reclaimableBytes)}`}>
       <Touchable label={`Keep one of ${group.files[0].name}`} onPress={onKeepOne} style={styles.link}>
         <Text variant='label' color='accent' isBold>Keep one</Text>
       </Touchable>

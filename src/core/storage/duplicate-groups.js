@@ -5,6 +5,8 @@ import { toFile } from '#src/core/library/records.js'
 import { INBOX_DIRECTORY_ID } from '#src/core/library/system-directories.js'
 
 const MAX_LISTED_GROUP_COUNT = 200
+// One file can have thousands of copies, and reading them all would block the JavaScript thread.
+const MAX_LISTED_FILE_COUNT = 1500
 
 const GROUPS = `
   SELECT sha256, count(*) AS file_count, (count(*) - 1) * size_bytes AS reclaimable_bytes
@@ -21,21 +23,25 @@ export async function getDuplicateTotals (library) {
 }
 
 /**
- * Returns [{ sha256, reclaimableBytes, files }], most reclaimable first. Each file gains directoryPath.
+ * Returns [{ sha256, fileCount, reclaimableBytes, files }], most reclaimable first. Each file gains directoryPath.
+ * The last group may list fewer files than its fileCount.
  * A group's first file is the one to keep: one in a collection, else one outside the Inbox, else the oldest.
  */
-export async function listDuplicateGroups (library, { limit = MAX_LISTED_GROUP_COUNT } = {}) {
+export async function listDuplicateGroups (library, { maxFileCount = MAX_LISTED_FILE_COUNT } = {}) {
   const rows = await library.database.query(
-    `SELECT files.*, reclaimable_bytes, ${DIRECTORY_PATH_SQL} AS directory_path
+    `SELECT files.*, file_count, reclaimable_bytes, ${DIRECTORY_PATH_SQL} AS directory_path
       FROM (${GROUPS} ORDER BY reclaimable_bytes DESC, sha256 LIMIT ?) AS duplicates
       CROSS JOIN non_vault_files AS files ON files.sha256 = duplicates.sha256
       ORDER BY reclaimable_bytes DESC, files.sha256,
-        NOT EXISTS (SELECT 1 FROM collection_items WHERE file_id = files.id), files.directory_id = ?, files.created_at, files.row_id`,
-    [limit, INBOX_DIRECTORY_ID]
+        NOT EXISTS (SELECT 1 FROM collection_items WHERE file_id = files.id), files.directory_id = ?, files.created_at, files.row_id
+      LIMIT ?`,
+    [MAX_LISTED_GROUP_COUNT, INBOX_DIRECTORY_ID, maxFileCount]
   )
   const groups = []
   for (const row of rows) {
-    if (groups.at(-1)?.sha256 !== row.sha256) groups.push({ sha256: row.sha256, reclaimableBytes: row.reclaimable_bytes, files: [] })
+    if (groups.at(-1)?.sha256 !== row.sha256) {
+      groups.push({ sha256: row.sha256, fileCount: row.file_count, reclaimableBytes: row.reclaimable_bytes, files: [] })
+    }
     groups.at(-1).files.push({ ...toFile(row), directoryPath: row.directory_path })
   }
   return groups

@@ -12,10 +12,11 @@ export function selectExtraCopies (selectedIds, groups) {
 
 /** Ignores an id that is no longer in a group, since its file may now be the only copy. */
 export function describeSelection (selectedIds, groups) {
-  const files = groups.flatMap(group => group.files.filter(file => selectedIds.has(file.id)))
+  const isSelected = file => selectedIds.has(file.id)
+  const files = groups.flatMap(group => group.files.filter(isSelected))
   return {
     fileIds: files.map(file => file.id),
     sizeBytes: files.reduce((sum, file) => sum + file.sizeBytes, 0),
-    fullySelectedGroups: groups.filter(group => group.files.every(file => selectedIds.has(file.id)))
+    fullySelectedGroups: groups.filter(group => group.files.filter(isSelected).length === group.fileCount)
   }
 }

@@ -94,6 +94,12 @@ test('the file to keep is one outside the Inbox', async () => {
   expect(await findGroupNames()).toEqual([['filed.bin', '0.bin']])
 })
 
+test('a group that maxFileCount cuts keeps its fileCount and the file to keep', async () => {
+  await importContents('same', 'same', 'same')
+  await scanDuplicates(library)
+  expect(await listDuplicateGroups(library, { maxFileCount: 2 })).toMatchObject([{ fileCount: 3, files: [{ name: '0.bin' }, { name: '1.bin' }] }])
+})
+
 test('a copy has the whole path of its directory', async () => {
   const photos = await createTestDirectory(library, 'Photos', (await createTestDirectory(library, 'Backup')).id)
   await importContents('same')

@@ -1,6 +1,6 @@
 import { describeSelection, selectExtraCopies } from '#src/core/storage/duplicate-selection.js'
 
-const createGroup = (...ids) => ({ files: ids.map(id => ({ id, sizeBytes: 10 })) })
+const createGroup = (...ids) => ({ fileCount: ids.length, files: ids.map(id => ({ id, sizeBytes: 10 })) })
 const groups = [createGroup('a1', 'a2', 'a3'), createGroup('b1', 'b2')]
 
 test('selectExtraCopies deselects the first file and selects the rest', () => {
@@ -13,6 +13,10 @@ test('selectExtraCopies leaves other groups as they are', () => {
 
 test('describeSelection reports the groups that would lose every copy', () => {
   expect(describeSelection(new Set(['a2', 'b1', 'b2']), groups).fullySelectedGroups).toEqual([groups[1]])
+})
+
+test('describeSelection does not report a group that has unlisted copies', () => {
+  expect(describeSelection(new Set(['b1', 'b2']), [{ ...groups[1], fileCount: 3 }]).fullySelectedGroups).toEqual([])
 })
 
 test('describeSelection ignores a file that is no longer a duplicate', () => {
