@@ -11,6 +11,7 @@ import { describeTotals } from '#src/components/file/item-details.js'
 import { ListingState } from '#src/components/file/listing-state.js'
 import { SelectionControls } from '#src/components/file/selection/selection-controls.js'
 import { SORT_KEY_OPTIONS } from '#src/components/file/sort-options.js'
+import { Columns } from '#src/components/layout/columns.js'
 import { PageHeader } from '#src/components/layout/page-header.js'
 import { Page } from '#src/components/layout/page.js'
 import { ScrollContent } from '#src/components/layout/scroll-content.js'
@@ -41,9 +42,10 @@ export function BrowsePage () {
       <SelectionControls selection={selection} header={<PageHeader title='Browse' subtitle={describeTotals(sumTotals(typeTotals))} actions={actions} />} />
       <ListingState query={query} skeleton={<BrowseSkeleton />}>
         <ScrollContent>
-          <DirectoriesSection directories={query.items} isTruncated={query.isTruncated} selection={selection} />
-          <CategoriesSection isDisabled={selection.isSelecting} />
-          <CollectionsSection isDisabled={selection.isSelecting} />
+          <Columns
+            first={<DirectoriesSection directories={query.items} isTruncated={query.isTruncated} selection={selection} />}
+            second={<><CategoriesSection isDisabled={selection.isSelecting} /><CollectionsSection isDisabled={selection.isSelecting} /></>}
+          />
         </ScrollContent>
       </ListingState>
     </Page>

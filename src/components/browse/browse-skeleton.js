@@ -4,25 +4,29 @@ import { StyleSheet, View } from 'react-native'
 
 import { FramedSection } from '#src/components/common/framed-section.js'
 import { Skeleton } from '#src/components/common/skeleton.js'
+import { Columns } from '#src/components/layout/columns.js'
 import { sizes, spacing } from '#src/styles/spacing.js'
 
-const SECTION_TITLES = ['Folders', 'Smart Categories']
 const NAME_WIDTHS = ['30%', '46%', '38%', '52%']
 
 export function BrowseSkeleton () {
   return (
     <View accessible accessibilityRole='progressbar' accessibilityLabel='Loading' style={styles.page}>
-      {SECTION_TITLES.map(title => (
-        <FramedSection key={title} title={title}>
-          {NAME_WIDTHS.map(width => (
-            <View key={width} style={styles.row}>
-              <Skeleton width={sizes.icon} height={sizes.icon} />
-              <Skeleton width={width} height={13} />
-            </View>
-          ))}
-        </FramedSection>
-      ))}
+      <Columns first={<SectionSkeleton title='Folders' />} second={<SectionSkeleton title='Smart Categories' />} />
     </View>
+  )
+}
+
+function SectionSkeleton ({ title }) {
+  return (
+    <FramedSection title={title}>
+      {NAME_WIDTHS.map(width => (
+        <View key={width} style={styles.row}>
+          <Skeleton width={sizes.icon} height={sizes.icon} />
+          <Skeleton width={width} height={13} />
+        </View>
+      ))}
+    </FramedSection>
   )
 }
 

@@ -30,10 +30,9 @@ export function DirectoriesSection ({ directories, isTruncated, selection }) {
         isDisabled={selection.isSelecting && directory.isSystem}
         onPress={() => onPress(directory)}
         onLongPress={() => onLongPress(directory)}
-        aria-selected={isSelected}
-      >
-        {isSelecting && <Checkbox isChecked={isSelected} />}
-      </DirectoryRow>
+        isSelected={isSelected}
+        trailing={isSelecting && <Checkbox isChecked={isSelected} />}
+      />
     )
   }
 

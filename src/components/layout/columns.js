@@ -4,8 +4,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { sizes } from '#src/styles/spacing.js'
 
+export const useColumnCount = () => useWindowDimensions().width >= sizes.wideLayout ? 2 : 1
+
 export function Columns ({ first, second }) {
-  const isWide = useWindowDimensions().width >= sizes.wideLayout
+  const isWide = useColumnCount() === 2
   return (
     <View style={isWide && styles.row}>
       <View style={isWide && styles.column}>{first}</View>
