@@ -4,6 +4,7 @@ import { startTransition, useMemo, useState } from 'react'
 import { useDispatch } from 'react-redux'
 
 import { listSelectableItems } from '#src/core/library/list-items.js'
+import { forEachInSlices } from '#src/core/utilities/for-each-in-slices.js'
 import { showErrorToast } from '#src/store/toasts.js'
 
 import { useBackHandler } from './use-back-handler.js'
@@ -15,7 +16,17 @@ function listSelectedItems (itemsById, loadedItems) {
   return loadedItem ? [loadedItem] : [...itemsById?.values() ?? []]
 }
 
-/** `items` are the loaded ones. With `hasNextPage`, selectAll reads the rest of `listing` as { kind, id, sizeBytes, isVault }. */
+// Returns a Map of { kind, id, sizeBytes, isVault, parentId } by id. parentId is set only when the source is one directory.
+async function readItemSummaries (library, { listing, isVault }) {
+  const parentId = listing.source.type === 'directory' ? listing.source.directoryId : undefined
+  const summariesById = new Map()
+  await forEachInSlices(await listSelectableItems(library, { listing }), ({ kind, id, sizeBytes }) => {
+    summariesById.set(id, { kind, id, sizeBytes, isVault, parentId })
+  })
+  return summariesById
+}
+
+/** `items` are the loaded ones. With `hasNextPage`, selectAll reads summaries of the rest of `listing`. */
 export function useSelection ({ listing, items, hasNextPage }) {
   const dispatch = useDispatch()
   const library = useLibrary()
@@ -41,9 +52,7 @@ export function useSelection ({ listing, items, hasNextPage }) {
 
   async function selectAll () {
     try {
-      const summaries = hasNextPage ? await listSelectableItems(library, { listing }) : []
-      const next = new Map()
-      for (const { kind, id, sizeBytes } of summaries) next.set(id, { kind, id, sizeBytes, isVault: items[0].isVault })
+      const next = hasNextPage ? await readItemSummaries(library, { listing, isVault: items[0].isVault }) : new Map()
       for (const item of selectableItems) next.set(item.id, item)
       updateSelection(current => current && next)
     } catch (error) {

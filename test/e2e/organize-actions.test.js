@@ -2,6 +2,7 @@ import { pickFiles, seedDirectory } from '#dev/automation/files.js'
 import {
   browseTo, chooseAddOption, chooseItemAction, chooseOption, getButton, getDialog, getRow, getRowNames, selectItems, submitName
 } from '#dev/automation/organize.js'
+import { enableVault } from '#dev/automation/vault.js'
 import { ROOT_DIRECTORY_ID, VAULT_DIRECTORY_ID } from '#src/core/library/system-directories.js'
 import {
   executeStatements, expectRowNames, queryDatabase, seedCollection, seedFileRows, seedNamedFiles, selectNumbers
@@ -13,8 +14,6 @@ async function openWithFiles (names) {
   await seedNamedFiles(page, names)
   return page
 }
-
-const enableVault = page => page.evaluate(() => window.sheaf.updateSettings({ isVaultEnabled: true }))
 
 test('Select all moves 10,000 files with a bounded number of mounted rows', async () => {
   const { page } = await openApp()
@@ -108,6 +107,13 @@ test('the picker offers neither the vault nor the directory being moved', async 
 
   expect(await getRow(getDialog(page), 'Work').isDisabled()).toBe(true)
   expect(await getRow(getDialog(page), 'Vault').count()).toBe(0)
+})
+
+test('the picker does not move a file to the directory that it is in', async () => {
+  const page = await openWithFiles(['a.bin'])
+  await chooseItemAction(page, 'a.bin', 'Move')
+  await chooseOption(page, 'Inbox')
+  expect(await getButton(page, 'Already here').isDisabled()).toBe(true)
 })
 
 test('"Move out of vault" returns a file to Browse', async () => {

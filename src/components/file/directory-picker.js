@@ -24,22 +24,30 @@ import { usePromptNewDirectory } from './use-prompt-new-directory.js'
 const SHEET_HEIGHT = 580
 
 // The Browse root holds directories only, so a caller that places files passes allowsRoot: false.
+// sourceDirectoryId can be entered but not chosen; disabledDirectoryIds cannot be entered.
 export function DirectoryPicker ({
-  isOpen, onClose, title, subtitle, confirmLabel, isVault = false, allowsRoot = true, disabledDirectoryIds = []
+  isOpen, onClose, title, subtitle, confirmLabel, isVault = false, allowsRoot = true, sourceDirectoryId, disabledDirectoryIds = []
 }) {
   const promptNewDirectory = usePromptNewDirectory()
   const [directoryId, setDirectoryId] = useState(isVault ? VAULT_DIRECTORY_ID : ROOT_DIRECTORY_ID)
   const { data: ancestors = [] } = useGetAncestorsQuery({ directoryId })
   const directory = ancestors.at(-1)
-  const isAllowed = allowsRoot || directoryId !== ROOT_DIRECTORY_ID
-  const canConfirm = isAllowed && directory?.id === directoryId
+
+  function getDisabledReason () {
+    if (directoryId === ROOT_DIRECTORY_ID && !allowsRoot) return 'Choose a folder'
+    return directoryId === sourceDirectoryId ? 'Already here' : null
+  }
 
   async function createDirectory () {
     const newDirectory = await promptNewDirectory(directoryId)
     if (newDirectory) setDirectoryId(newDirectory.id)
   }
 
-  const footer = <Button label={isAllowed ? confirmLabel : 'Choose a folder'} isDisabled={!canConfirm} onPress={() => onClose(directory)} />
+  const disabledReason = getDisabledReason()
+  const canConfirm = !disabledReason && directory?.id === directoryId
+  const footer = (
+    <Button variant={disabledReason ? 'secondary' : 'primary'} label={disabledReason ?? confirmLabel} isDisabled={!canConfirm} onPress={() => onClose(directory)} />
+  )
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={title} subtitle={subtitle} footer={footer} isScrollable={false} scalableHeight={SHEET_HEIGHT}>

@@ -34,7 +34,7 @@ export function useTransferHandlers () {
       confirmLabel: `${transfer.verb} here`,
       isVault,
       allowsRoot: target.selection.fileIds.length === 0,
-      disabledDirectoryIds: transfer === MOVE ? target.selection.directoryIds : []
+      ...transfer === MOVE && { sourceDirectoryId: target.parentId, disabledDirectoryIds: target.selection.directoryIds }
     })
     if (directory) await transferItems(target, transfer, directory)
   }
