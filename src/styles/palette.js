@@ -1,4 +1,5 @@
 // Colour values by role, for the light theme, the dark theme and the player scope.
+// `divider` is translucent, so that it shows on every surface and on a selected row.
 
 const lightTypeGroups = {
   image: '#B5651D',
@@ -30,7 +31,7 @@ export const lightColors = {
   textSecondary: '#5E5850',
   textTertiary: '#6B645A',
   border: '#D5CDBF',
-  divider: '#E9E3D7',
+  divider: '#94774426',
   accent: '#C23114',
   accentWash: '#C231141A',
   onAccent: '#FFFFFF',
@@ -51,7 +52,6 @@ export const darkColors = {
   textSecondary: '#B5AC9F',
   textTertiary: '#9A9184',
   border: '#3D362E',
-  // Translucent, so that it shows on every surface. It is #2A251F over `surface`.
   divider: '#E7D0AF1A',
   accent: '#FF6A4A',
   accentWash: '#FF6A4A1F',
@@ -74,7 +74,6 @@ export const playerColors = {
   textSecondary: '#C4ABA0',
   textTertiary: '#A08A80',
   border: '#4A2A20',
-  // #2B1913 over `surface`.
   divider: '#CF745726',
   onAccent: '#0E0907'
 }

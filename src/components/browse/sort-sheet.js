@@ -23,9 +23,13 @@ export function SortSheet ({ isOpen, onClose, keyOptions, order, onChange }) {
     <Sheet isOpen={isOpen} onClose={onClose} title='Sort by' footer={directionControl}>
       <Divider />
       {keyOptions.map(({ value, label }) => (
-        <Row key={value} label={label} isSelected={value === order.sortKey} onPress={() => onChange({ sortKey: value })}>
-          {value === order.sortKey && <Icon icon={Check} size={18} color='accent' />}
-        </Row>
+        <Row
+          key={value}
+          label={label}
+          isSelected={value === order.sortKey}
+          trailing={value === order.sortKey && <Icon icon={Check} size={18} color='accent' />}
+          onPress={() => onChange({ sortKey: value })}
+        />
       ))}
     </Sheet>
   )

@@ -7,7 +7,7 @@ import { Row } from '#src/components/common/row.js'
 import { formatNumber } from '#src/core/formats/format-values.js'
 
 export function CollectionRow ({ collection, ...rowProps }) {
-  return <Row icon={Layers} label={collection.name} value={formatNumber(collection.fileCount)} numberOfLines={2} {...rowProps} />
+  return <Row icon={Layers} label={collection.name} value={formatNumber(collection.fileCount)} isName {...rowProps} />
 }
 
 export function NewCollectionRow (rowProps) {

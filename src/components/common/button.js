@@ -1,6 +1,7 @@
 // A labelled button: primary, secondary, destructive or text.
 
 import { createStyles } from '#src/styles/create-styles.js'
+import { applyOpacity } from '#src/styles/palette.js'
 import { sizes, spacing } from '#src/styles/spacing.js'
 
 import { Icon } from './icon.js'
@@ -28,11 +29,12 @@ export function Button ({ label, icon, variant = 'primary', color = LABEL_COLORS
   )
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isDark }) => ({
   button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   box: { minHeight: sizes.button, paddingHorizontal: 20, paddingVertical: spacing.sm },
   primary: { backgroundColor: colors.accent },
-  secondary: { borderWidth: sizes.line, borderColor: colors.border },
+  // The dark border role is too faint on a dialog to outline a control.
+  secondary: { borderWidth: sizes.line, borderColor: isDark ? applyOpacity(colors.textTertiary, 0.45) : colors.border },
   destructive: { backgroundColor: colors.error },
   text: { paddingHorizontal: spacing.sm },
   label: { flexShrink: 1, textAlign: 'center' },

@@ -22,7 +22,6 @@ const DRAWINGS = {
   ],
   directory: [
     createSunkenShape('M22 22h40l10 12h62v84H22z'),
-    ['M44 52V8h58l14 14v30', null, 'border'],
     createRaisedShape('M34 54h116l-16 64H22z'),
     createAccentShape('M108 100h18v5h-18z')
   ],

@@ -9,7 +9,7 @@ import { Drawing } from './drawing.js'
 import { IconFrame } from './icon-frame.js'
 import { Text } from './text.js'
 
-const MESSAGE_WIDTH = 296
+const MESSAGE_WIDTH = 280
 
 // action is the props of a Button. icon, when given, replaces the drawing.
 export function EmptyState ({ drawing = 'tray', icon, title, message, action, children }) {

@@ -27,10 +27,9 @@ export function MenuSheet ({ options, onClose, ...sheetProps }) {
           color={option.isDestructive ? 'error' : undefined}
           isSelected={option.isSelected}
           isDisabled={option.isDisabled}
+          trailing={option.isSelected && <Icon icon={Check} size={18} color='accent' />}
           onPress={() => selectOption(option)}
-        >
-          {option.isSelected && <Icon icon={Check} size={18} color='accent' />}
-        </Row>
+        />
       ])}
     </Sheet>
   )

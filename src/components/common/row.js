@@ -9,9 +9,14 @@ import { sizes, spacing } from '#src/styles/spacing.js'
 import { Icon } from './icon.js'
 import { Text } from './text.js'
 import { Touchable } from './touchable.js'
+import { truncateMiddle } from './truncate-middle.js'
+
+// About two lines on a phone. The end of a name is kept, because it often holds its year or number.
+const MAX_NAME_LENGTH = 44
 
 export function Row ({
-  label, detail, value, icon, iconColor, leading, trailing, children, color, hasChevron, isSelected, numberOfLines, onPress, style, ...touchableProps
+  label, detail, value, icon, iconColor, leading, trailing, children, color, hasChevron, isSelected, isName, numberOfLines,
+  onPress, style, ...touchableProps
 }) {
   const styles = useStyles()
   const labelColor = isSelected ? 'accent' : color
@@ -22,7 +27,7 @@ export function Row ({
       {icon && <Icon icon={icon} color={iconColor ?? labelColor ?? 'textSecondary'} />}
       <View style={[styles.content, children && styles.wrappingContent]}>
         <View style={styles.labels}>
-          <Text color={labelColor} numberOfLines={numberOfLines}>{label}</Text>
+          <Text color={labelColor} numberOfLines={numberOfLines}>{isName ? truncateMiddle(label, MAX_NAME_LENGTH) : label}</Text>
           {Boolean(detail) && <Text variant='meta'>{detail}</Text>}
         </View>
         {value != null && <Text variant='meta' style={styles.value}>{value}</Text>}

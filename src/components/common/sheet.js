@@ -1,6 +1,7 @@
 // A bottom sheet. It scrolls, stays above the keyboard, and closes when its header is dragged down.
 
 import X from 'lucide-react-native/icons/x'
+import { useRef } from 'react'
 import { ScrollView, useWindowDimensions, View } from 'react-native'
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
@@ -73,12 +74,26 @@ function SheetPanel ({
             {header}
           </View>
         </GestureDetector>
-        {isScrollable
-          ? <ScrollView keyboardShouldPersistTaps='handled' alwaysBounceVertical={false}>{children}</ScrollView>
-          : <View style={styles.body}>{children}</View>}
+        {isScrollable ? <ScrollingBody>{children}</ScrollingBody> : <View style={styles.body}>{children}</View>}
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
     </View>
+  )
+}
+
+// The scroll indicator is the only sign of more rows when the last visible one ends at the sheet's edge.
+function ScrollingBody ({ children }) {
+  const scrollViewRef = useRef(null)
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps='handled'
+      alwaysBounceVertical={false}
+      persistentScrollbar
+      onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
+    >
+      {children}
+    </ScrollView>
   )
 }
 

@@ -1,7 +1,7 @@
 // The path of a directory. It scrolls sideways and keeps its last segment in view.
 
-import { Fragment, useRef } from 'react'
-import { ScrollView, StyleSheet } from 'react-native'
+import { Fragment, useRef, useState } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { Text } from '#src/components/common/text.js'
 import { Touchable } from '#src/components/common/touchable.js'
@@ -14,35 +14,47 @@ const MAX_SEGMENT_WIDTH = 180
 
 export const getAncestorPath = directoryId => directoryId === ROOT_DIRECTORY_ID ? BROWSE_PATH : getDirectoryPath(directoryId)
 
+const SegmentText = textProps => <Text variant='meta' maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} numberOfLines={1} {...textProps} />
+
 // segments are { id, name }, root first.
 export function Breadcrumbs ({ segments, onSelect }) {
   const scrollViewRef = useRef(null)
+  const [isStartHidden, setIsStartHidden] = useState(false)
+  const scrollToEnd = () => scrollViewRef.current?.scrollToEnd({ animated: false })
+
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      horizontal
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() => scrollViewRef.current.scrollToEnd({ animated: false })}
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
-      {segments.slice(0, -1).map(({ id, name }) => (
-        <Fragment key={id}>
-          <Touchable label={`Go to ${name}`} onPress={() => onSelect(id)} style={styles.ancestor}>
-            <Text variant='meta' maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} numberOfLines={1}>{name}</Text>
-          </Touchable>
-          <Text variant='meta' maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} aria-hidden>/</Text>
-        </Fragment>
-      ))}
-      <Text variant='meta' maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} color='text' isBold numberOfLines={1} style={styles.current}>{segments.at(-1)?.name}</Text>
-    </ScrollView>
+    <>
+      <View aria-hidden style={styles.margin}>{isStartHidden && <SegmentText>…</SegmentText>}</View>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={16}
+        onLayout={scrollToEnd}
+        onContentSizeChange={scrollToEnd}
+        onScroll={event => setIsStartHidden(event.nativeEvent.contentOffset.x > 1)}
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
+      >
+        {segments.slice(0, -1).map(({ id, name }) => (
+          <Fragment key={id}>
+            <Touchable label={`Go to ${name}`} onPress={() => onSelect(id)} style={styles.ancestor}>
+              <SegmentText style={styles.name}>{name}</SegmentText>
+            </Touchable>
+            <SegmentText aria-hidden>/</SegmentText>
+          </Fragment>
+        ))}
+        <SegmentText color='text' isBold style={styles.name}>{segments.at(-1)?.name}</SegmentText>
+      </ScrollView>
+    </>
   )
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flex: 1, marginLeft: spacing.page },
+  margin: { width: spacing.page, alignItems: 'flex-end' },
+  scrollView: { flex: 1 },
   content: { minHeight: sizes.touchTarget, alignItems: 'center', gap: 6, paddingRight: spacing.sm },
-  ancestor: { maxWidth: MAX_SEGMENT_WIDTH, alignItems: 'center', justifyContent: 'center' },
-  current: { maxWidth: MAX_SEGMENT_WIDTH }
+  ancestor: { alignItems: 'center', justifyContent: 'center' },
+  name: { maxWidth: MAX_SEGMENT_WIDTH }
 })

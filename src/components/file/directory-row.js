@@ -6,5 +6,5 @@ import { formatNumber } from '#src/core/formats/format-values.js'
 import { getDirectoryIcon } from './directory-icons.js'
 
 export function DirectoryRow ({ directory, ...rowProps }) {
-  return <Row icon={getDirectoryIcon(directory.id)} label={directory.name} value={formatNumber(directory.itemCount)} numberOfLines={2} {...rowProps} />
+  return <Row icon={getDirectoryIcon(directory.id)} label={directory.name} value={formatNumber(directory.itemCount)} isName {...rowProps} />
 }

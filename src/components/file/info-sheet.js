@@ -8,10 +8,12 @@ import { Icon } from '#src/components/common/icon.js'
 import { Sheet } from '#src/components/common/sheet.js'
 import { Text } from '#src/components/common/text.js'
 import { Touchable } from '#src/components/common/touchable.js'
+import { useIsTextLarge } from '#src/hooks/use-is-text-large.js'
 import { useGetAncestorsQuery, useGetFileQuery, useGetSelectionTotalsQuery } from '#src/store/library/endpoints.js'
 import { createStyles } from '#src/styles/create-styles.js'
 import { sizes, spacing } from '#src/styles/spacing.js'
 
+import { getParentId } from './actions/action-target.js'
 import { getDirectoryProperties, getFileProperties } from './item-properties.js'
 import { ItemThumbnail } from './item-thumbnail.js'
 
@@ -19,9 +21,11 @@ const LABEL_WIDTH = 80
 
 export function InfoSheet ({ item, isOpen, onClose }) {
   const styles = useStyles()
-  const labelStyle = { minWidth: LABEL_WIDTH * useWindowDimensions().fontScale }
+  const { fontScale } = useWindowDimensions()
+  // A full-width label moves its value to the next line.
+  const labelStyle = { minWidth: useIsTextLarge() ? '100%' : LABEL_WIDTH * fontScale }
   const isFile = item.kind === 'file'
-  const parentId = item.directoryId ?? item.parentId
+  const parentId = getParentId(item)
   // Thumbnail generation stores dimensions and duration without invalidating the cache.
   const { data: file } = useGetFileQuery(isFile ? { fileId: item.id } : skipToken, { refetchOnMountOrArgChange: true })
   const { data: totals } = useGetSelectionTotalsQuery(isFile ? skipToken : { selection: { fileIds: [], directoryIds: [item.id] } })
@@ -52,8 +56,10 @@ const useStyles = createStyles(({ colors }) => ({
   row: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    alignContent: 'center',
+    columnGap: spacing.md,
     paddingHorizontal: spacing.page,
     paddingVertical: spacing.sm,
     borderTopWidth: sizes.line,

@@ -6,6 +6,9 @@ const MINUTE_MS = 60_000
 
 const joinDetails = (...parts) => parts.filter(Boolean).join(' · ')
 
+/** Makes every space non-breaking except those after a separator, so that a date or a size stays on one line. */
+export const preventBreaksWithinDetails = text => text.replace(/([^·]) /g, '$1\u00a0')
+
 export function describeTotals ({ fileCount, sizeBytes }) {
   return joinDetails(formatCount(fileCount, 'file'), fileCount > 0 && formatSize(sizeBytes))
 }

@@ -16,7 +16,7 @@ import { selectPlayingFileId } from '#src/store/audio/slice.js'
 import { createStyles } from '#src/styles/create-styles.js'
 import { sizes, spacing } from '#src/styles/spacing.js'
 
-import { describeItem } from './item-details.js'
+import { describeItem, preventBreaksWithinDetails } from './item-details.js'
 import { ItemThumbnail } from './item-thumbnail.js'
 import { memoizeItemComponent } from './memoize-item-component.js'
 
@@ -43,10 +43,10 @@ export const ItemRow = memoizeItemComponent(function ItemRow ({
         <ItemThumbnail item={item} />
         <View style={styles.labels}>
           <FileName name={item.name} canWrap color={isPlaying ? 'accent' : 'text'} />
-          <Text variant='meta' numberOfLines={2}>{detail}</Text>
+          <Text variant='meta'>{preventBreaksWithinDetails(detail)}</Text>
         </View>
         {isPlaying && <Icon icon={AudioLines} size={18} color='accent' />}
-        {isSelecting && <Checkbox isChecked={isSelected} />}
+        {isSelecting && <Checkbox isChecked={isSelected} style={styles.checkbox} />}
       </Touchable>
       {buttonCount > 0 && (
         <View style={styles.buttons}>
@@ -71,6 +71,8 @@ const useStyles = createStyles(({ colors }) => ({
   },
   selected: { backgroundColor: colors.accentWash },
   labels: { flex: 1 },
+  // The labels keep the width that they have beside the menu button, so that they do not wrap anew under a long press.
+  checkbox: { marginLeft: -spacing.xxs },
   buttons: { position: 'absolute', top: 0, right: spacing.xs, bottom: 0, flexDirection: 'row' },
   divider: {
     position: 'absolute',

@@ -9,13 +9,13 @@ import { useGoBack } from '#src/hooks/use-go-back.js'
 import { createStyles } from '#src/styles/create-styles.js'
 import { sizes, spacing } from '#src/styles/spacing.js'
 
-export function BackHeader ({ title = '', subtitle, actions, onBack, hasDivider = false, style }) {
+export function BackHeader ({ title, subtitle, actions, onBack, hasDivider = false, style }) {
   const styles = useStyles()
   const goBack = useGoBack()
   return (
     <View style={[styles.header, hasDivider && styles.divider, style]}>
       <IconButton icon={ChevronLeft} size={24} label='Back' onPress={onBack ?? goBack} />
-      <Heading title={title} subtitle={subtitle} subtitleLineCount={1} style={styles.titles} />
+      <View style={styles.titles}>{Boolean(title) && <Heading title={title} subtitle={subtitle} subtitleLineCount={1} />}</View>
       {actions}
     </View>
   )

@@ -23,7 +23,9 @@ export function BottomBar ({ children, ...viewProps }) {
 // Five labels share the width, so they scale less than body text, as in the system's tab bars.
 export function BottomBarItem ({ icon, label, color = 'text', isBold = false, ...touchableProps }) {
   const styles = useStyles()
-  const isCompact = useWindowDimensions().height < sizes.compactHeight
+  const { width, height } = useWindowDimensions()
+  // A split-screen window can be short and also too narrow for labels beside their icons.
+  const isCompact = height < sizes.compactHeight && width >= sizes.sheetWidth
   return (
     <Touchable label={label} style={[styles.item, isCompact && styles.compactItem]} {...touchableProps}>
       <Icon icon={icon} size={22} color={color} strokeWidth={isBold ? 1.9 : 1.5} />

@@ -19,7 +19,7 @@ export function FailuresDialog ({ isOpen, onClose, title, failures }) {
         return (
           <View key={message}>
             <Text variant='secondary' color='error'>{message}</Text>
-            {names.slice(0, MAX_NAMES_PER_REASON).map((name, index) => <FileName key={index} name={name} variant='secondary' color='text' />)}
+            {names.slice(0, MAX_NAMES_PER_REASON).map((name, index) => <FileName key={index} name={name} canWrap variant='secondary' color='text' />)}
             {omittedCount > 0 && <Text variant='secondary'>{`and ${formatNumber(omittedCount)} more`}</Text>}
           </View>
         )
