@@ -15,7 +15,6 @@ const OPERATIONS = {
   highlightLines: { load: () => import('./highlight-lines.js') },
   readDelimitedText: { load: () => import('./read-delimited-text.js') },
   readOfficeText: { load: () => import('./read-office-text.js') },
-  readSubtitleBatch: { load: () => import('./read-subtitles.js') },
   readSubtitles: { load: () => import('./read-subtitles.js') },
   readWorkbook: { load: () => import('./read-workbook.js') },
   rasterizeImage: { load: () => import('./rasterize-image.js'), requiresDom: true },
