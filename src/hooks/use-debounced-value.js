@@ -6,9 +6,10 @@ export function useDebouncedValue (value, delayMs) {
   const [debouncedValue, setDebouncedValue] = useState(value)
 
   useEffect(() => {
+    if (value === debouncedValue) return
     const timeoutId = setTimeout(() => setDebouncedValue(value), delayMs)
     return () => clearTimeout(timeoutId)
-  }, [delayMs, value])
+  }, [debouncedValue, delayMs, value])
 
   return debouncedValue
 }
