@@ -1,6 +1,6 @@
 // Multi-select state for one list. It is local, so it ends when the list unmounts.
 
-import { startTransition, useMemo, useState } from 'react'
+import { useMemo, useState } from 'react'
 import { useDispatch } from 'react-redux'
 
 import { listSelectableItems } from '#src/core/library/list-items.js'
@@ -35,15 +35,13 @@ export function useSelection ({ listing, items, hasNextPage }) {
   const selectedItems = useMemo(() => listSelectedItems(itemsById, items), [itemsById, items])
   const selectableItems = useMemo(() => items.filter(item => !item.isSystem), [items])
   const isSelecting = itemsById !== null
-  // An update may change every mounted row, and a transition renders them in short tasks.
-  const updateSelection = update => startTransition(() => setItemsById(update))
-  const endSelection = () => updateSelection(null)
+  const endSelection = () => setItemsById(null)
 
   useBackHandler(endSelection, isSelecting)
 
   function toggleItem (item) {
     if (item.isSystem) return
-    updateSelection(current => {
+    setItemsById(current => {
       const next = new Map(current ?? [])
       if (!next.delete(item.id)) next.set(item.id, item)
       return next
@@ -54,7 +52,7 @@ export function useSelection ({ listing, items, hasNextPage }) {
     try {
       const next = hasNextPage ? await readItemSummaries(library, { listing, isVault: items[0].isVault }) : new Map()
       for (const item of selectableItems) next.set(item.id, item)
-      updateSelection(current => current && next)
+      setItemsById(current => current && next)
     } catch (error) {
       dispatch(showErrorToast(error))
     }
@@ -62,12 +60,12 @@ export function useSelection ({ listing, items, hasNextPage }) {
 
   return {
     isSelecting,
+    itemsById,
     selectedItems,
     isAllSelected: isSelecting && selectableItems.every(item => itemsById.has(item.id)) && (!hasNextPage || itemsById.size > selectableItems.length),
-    isSelected: item => itemsById?.has(item.id) ?? false,
     toggleItem,
     selectAll,
-    selectNone: () => updateSelection(new Map()),
+    selectNone: () => setItemsById(new Map()),
     endSelection
   }
 }

@@ -2,6 +2,7 @@
 // The handlers take the item and keep their identity, so that a memoized row renders only when its own state changes.
 
 import SquareCheck from 'lucide-react-native/icons/square-check'
+import { useDeferredValue } from 'react'
 import { useNavigate } from 'react-router-native'
 
 import { useOpenFile } from '#src/components/viewer/use-open-file.js'
@@ -28,12 +29,16 @@ export function useItemProps ({ listing, selection, getExtraOptions }) {
     showItemMenu(item, { extraOptions: [...selectOptions, ...getExtraOptions?.(item) ?? []] })
   })
 
+  // Deferring splits the rendering of every row into short tasks. The handlers read the current selection, so a quick tap is not misread.
+  const shownItemsById = useDeferredValue(selection.itemsById)
+  const isSelectionShown = shownItemsById !== null
+
   return item => ({
     item,
-    isSelecting: selection.isSelecting && !item.isSystem,
-    isSelected: selection.isSelected(item),
+    isSelecting: isSelectionShown && !item.isSystem,
+    isSelected: isSelectionShown && shownItemsById.has(item.id),
     onPress: handlePress,
     onLongPress: toggleItem,
-    onShowMenu: selection.isSelecting ? undefined : showMenu
+    onShowMenu: isSelectionShown ? undefined : showMenu
   })
 }
