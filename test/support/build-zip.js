@@ -2,12 +2,27 @@
 
 import { crc32, deflateRawSync } from 'node:zlib'
 
+const MAX_16_BIT_COUNT = 0xffff
+
+// A field is [byteCount, value]. No value needs more than 4 bytes.
 function packFields (fields) {
-  return Buffer.concat(fields.map(([byteCount, value]) => {
-    const buffer = Buffer.alloc(byteCount)
-    buffer.writeUIntLE(value, 0, byteCount)
-    return buffer
-  }))
+  const buffer = Buffer.alloc(fields.reduce((sum, [byteCount]) => sum + byteCount, 0))
+  let offset = 0
+  for (const [byteCount, value] of fields) {
+    buffer.writeUIntLE(value, offset, Math.min(byteCount, 4))
+    offset += byteCount
+  }
+  return buffer
+}
+
+function buildEndRecords ({ entryCount, length, offset }) {
+  const shortCount = Math.min(entryCount, MAX_16_BIT_COUNT)
+  const zip64Fields = [
+    [4, 0x06064b50], [8, 44], [2, 45], [2, 45], [8, 0], [8, entryCount], [8, entryCount], [8, length], [8, offset],
+    [4, 0x07064b50], [4, 0], [8, offset + length], [4, 1]
+  ]
+  const endFields = [[4, 0x06054b50], [4, 0], [2, shortCount], [2, shortCount], [4, length], [4, offset], [2, 0]]
+  return packFields(entryCount < MAX_16_BIT_COUNT ? endFields : [...zip64Fields, ...endFields])
 }
 
 /** An entry is { name (text, or bytes in a legacy encoding), content?, method?, declaredSize?, unixMode? }. */
@@ -32,6 +47,5 @@ export function buildZip (entries) {
   }
 
   const centralDirectory = Buffer.concat(centralRecords)
-  const endRecord = packFields([[4, 0x06054b50], [4, 0], [2, entries.length], [2, entries.length], [4, centralDirectory.length], [4, offset], [2, 0]])
-  return Buffer.concat([...localRecords, centralDirectory, endRecord])
+  return Buffer.concat([...localRecords, centralDirectory, buildEndRecords({ entryCount: entries.length, length: centralDirectory.length, offset })])
 }
