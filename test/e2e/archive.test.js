@@ -5,6 +5,9 @@ import { browseTo, getButton, getDialog, getRow, getRowNames } from '#dev/automa
 import { buildZip } from '#test/support/build-zip.js'
 import { openApp } from '#test/support/chromium/open-app.js'
 
+// Longer than the delay after which the shell shows a job.
+const SHELL_JOB_WAIT_MS = 600
+
 async function openArchive (content) {
   const { page } = await openApp()
   await seedDirectory(page, 'Work')
@@ -50,6 +53,28 @@ test('Cancel stops an extraction and leaves nothing', async () => {
   await getButton(getDialog(page), 'Cancel').tap()
   await getButton(page, 'Extract here').waitFor()
   expect(await page.evaluate(() => window.sheaf.library.database.query('SELECT name FROM files'))).toEqual([{ name: 'Download.zip' }])
+})
+
+test('the progress shows in the sheet, and in the shell only once the sheet is closed', async () => {
+  const page = await openArchive(buildZip([{ name: 'a.txt' }]))
+  await page.evaluate(() => { window.sheaf.platform.archiver.extract = () => new Promise(() => {}) })
+  await getButton(page, 'Extract here').tap()
+  const progressBars = page.getByRole('progressbar', { name: 'Extracting', includeHidden: true })
+  await progressBars.waitFor()
+  await page.waitForTimeout(SHELL_JOB_WAIT_MS)
+  expect(await progressBars.count()).toBe(1)
+
+  await getButton(getDialog(page), 'Close').tap()
+  await getDialog(page).waitFor({ state: 'detached' })
+  await progressBars.waitFor()
+})
+
+test('the list reaches the last entry of an archive that spans several pages', async () => {
+  const page = await openArchive(buildZip(Array.from({ length: 2001 }, (_, index) => ({ name: `${index}.txt`, method: 0 }))))
+  await getDialog(page).getByText('1.txt', { exact: true }).hover()
+  const lastEntry = page.getByText('2000.txt')
+  while (await lastEntry.count() === 0) await page.mouse.wheel(0, 20_000)
+  expect(await lastEntry.count()).toBe(1)
 })
 
 test('a truncated archive says that it is damaged', async () => {
