@@ -27,8 +27,8 @@ async function deleteSelectedFiles (library, { selection, directoryStatement, on
     // Until then, a file's bytes may not be at the path that its row names.
     await completePendingRelocations(library)
     await executeDurableBatch(library.database, [
-      buildTokenDeletionPreparation(selection),
       withSelection(selection, 'INSERT INTO pending_deletions SELECT id, relative_path FROM files WHERE id IN selected_files'),
+      buildTokenDeletionPreparation('pending_deletions'),
       { sql: 'DELETE FROM files WHERE id IN (SELECT file_id FROM pending_deletions)' },
       directoryStatement
     ])

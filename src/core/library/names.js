@@ -16,7 +16,7 @@ export function normalizeName (name) {
 }
 
 /** Returns the message for the user, or null when the name is valid. */
-export function getNameError (rawName) {
+function getNameError (rawName) {
   const name = normalizeName(rawName)
   if (name === '') return 'Enter a name.'
   if (/[/:]/.test(name)) return 'A name can\'t contain "/" or ":".'

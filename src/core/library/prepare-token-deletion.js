@@ -3,11 +3,11 @@
 
 import { MAX_SECURE_DELETE_LENGTH } from '#src/core/database/schema/search.js'
 
-import { withSelection } from './selection-sql.js'
-
-/** The statement precedes, in one transaction, the one that takes the selected files out of the search index. */
-export function buildTokenDeletionPreparation (selection) {
-  return withSelection(selection, `
-    UPDATE search_deletions SET token_length = token_length + ${MAX_SECURE_DELETE_LENGTH + 1}
-    WHERE token_length + (SELECT total(length(name_tokens)) FROM non_vault_files WHERE id IN selected_files) > ${MAX_SECURE_DELETE_LENGTH}`)
+/** For the files in a journal table. The statement precedes, in one transaction, the one that takes them out of the search index. */
+export function buildTokenDeletionPreparation (journalTableName) {
+  const tokenLength = `SELECT total(length(name_tokens)) FROM non_vault_files WHERE id IN (SELECT file_id FROM ${journalTableName})`
+  return {
+    sql: `UPDATE search_deletions SET token_length = token_length + ${MAX_SECURE_DELETE_LENGTH + 1}
+      WHERE token_length + (${tokenLength}) > ${MAX_SECURE_DELETE_LENGTH}`
+  }
 }

@@ -11,9 +11,9 @@ import { listSelectedFileIds, querySelection } from './selection-sql.js'
 // Bounds the rows that one task converts on the JavaScript thread.
 const READ_BATCH_SIZE = 500
 
-async function readFiles (library, fileIds) {
+export async function readSelectedFiles (library, { fileIds = [] }) {
   const files = []
-  for (const batch of splitIntoBatches(fileIds, READ_BATCH_SIZE)) files.push(...await getFiles(library, { fileIds: batch }))
+  for (const batch of splitIntoBatches([...new Set(fileIds)], READ_BATCH_SIZE)) files.push(...await getFiles(library, { fileIds: batch }))
   return files
 }
 
@@ -29,11 +29,6 @@ export async function readSelectedDirectories (library, { directoryIds = [] }) {
   return directories
 }
 
-/** The selected items themselves, without their descendants. */
-export async function readSelectedItems (library, selection) {
-  return [...await readSelectedDirectories(library, selection), ...await readFiles(library, [...new Set(selection.fileIds)])]
-}
-
 export async function assertSelectionAccessible (library, selection) {
   if (library.isVaultUnlocked) return
   await readSelectedDirectories(library, selection)
@@ -45,7 +40,7 @@ export async function assertSelectionAccessible (library, selection) {
 export async function readSelectionTree (library, selection) {
   const [{ ids }] = await querySelection(library.database, selection, 'SELECT json_group_array(id) AS ids FROM selected_directories')
   const directories = await readSelectedDirectories(library, { directoryIds: JSON.parse(ids) })
-  const files = await readFiles(library, await listSelectedFileIds(library.database, selection))
+  const files = await readSelectedFiles(library, { fileIds: await listSelectedFileIds(library.database, selection) })
 
   const root = { files: [], directories: [] }
   const nodesById = new Map()

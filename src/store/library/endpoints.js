@@ -1,7 +1,7 @@
 // Endpoints for files and directories. The library's itemsChanged event invalidates them.
 
 import { createDirectory } from '#src/core/library/create-directory.js'
-import { getAncestors, getDirectory, getFile, getFiles } from '#src/core/library/get-items.js'
+import { getAncestors, getDirectory, getFile } from '#src/core/library/get-items.js'
 import { listFileIds, listItems } from '#src/core/library/list-items.js'
 import { renameItem } from '#src/core/library/rename-item.js'
 import { getListingTotals, getSelectionTotals, getTypeTotals } from '#src/core/library/totals.js'
@@ -19,7 +19,6 @@ export const libraryApi = api.injectEndpoints({
     }),
     listFileIds: build.query(defineItemQuery(listFileIds)),
     getFile: build.query(defineItemQuery(getFile)),
-    getFiles: build.query(defineItemQuery(getFiles)),
     getDirectory: build.query(defineItemQuery(getDirectory)),
     getAncestors: build.query(defineItemQuery(getAncestors)),
     getSelectionTotals: build.query(defineItemQuery(getSelectionTotals)),
@@ -34,7 +33,6 @@ export const {
   useListItemsInfiniteQuery,
   useListFileIdsQuery,
   useGetFileQuery,
-  useGetFilesQuery,
   useGetDirectoryQuery,
   useGetAncestorsQuery,
   useGetSelectionTotalsQuery,

@@ -65,6 +65,18 @@ describe('moveItems', () => {
     expect(failures).toMatchObject([{ name: 'Work', message: 'A folder can\'t be moved into itself.' }])
   })
 
+  test('erases the name tokens of a bulk move to the vault', async () => {
+    const sources = Array.from({ length: 100 }, (_, index) => createTestSource(library, { name: `${index} ${'x'.repeat(200)} zyzzyva` }))
+    const { fileIds } = await importFiles(library, { sources, targetDirectoryId: work.id, importedFrom: 'picker' })
+    await moveItems(library, { selection: { fileIds }, targetDirectoryId: VAULT_DIRECTORY_ID })
+    expect(await library.database.query("SELECT id FROM search_name_index_data WHERE instr(block, CAST('zzyva' AS BLOB))")).toEqual([])
+  })
+
+  test('refuses to move a file into the root', async () => {
+    const { failures } = await moveItems(library, { selection: { fileIds: [file.id] }, targetDirectoryId: ROOT_DIRECTORY_ID })
+    expect(failures).toMatchObject([{ name: 'plan.txt', code: 'INVALID_MOVE' }])
+  })
+
   test('moves the rest of a batch when one item fails', async () => {
     const other = await createTestDirectory(library, 'Other')
     await moveItems(library, { selection: { directoryIds: [work.id, other.id, INBOX_DIRECTORY_ID] }, targetDirectoryId: work.id })

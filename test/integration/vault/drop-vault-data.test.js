@@ -1,9 +1,14 @@
+import { getFiles } from '#src/core/library/get-items.js'
 import { INBOX_DIRECTORY_ID, VAULT_DIRECTORY_ID } from '#src/core/library/system-directories.js'
+import { defineItemQuery } from '#src/store/api.js'
 import { libraryApi } from '#src/store/library/endpoints.js'
 import { dropVaultData } from '#src/store/vault/drop-vault-data.js'
 import { unlockVault } from '#src/store/vault/thunks.js'
 import { importTestFile } from '#test/support/create-test-library.js'
 import { createTestStore } from '#test/support/create-test-store.js'
+
+// No endpoint of the app returns files from both sides of the vault boundary.
+libraryApi.injectEndpoints({ endpoints: build => ({ getFiles: build.query(defineItemQuery(getFiles)) }) })
 
 let store, library
 beforeEach(async () => {

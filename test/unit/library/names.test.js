@@ -1,13 +1,13 @@
 import fc from 'fast-check'
 
-import { getNameError, getSortKey, sanitizeName, splitExtension } from '#src/core/library/names.js'
+import { getSortKey, sanitizeName, splitExtension, validateName } from '#src/core/library/names.js'
 
-test.each(['', '  ', 'a/b', 'a:b', '.', '..', 'a\0b', 'a'.repeat(256)])('getNameError rejects %j', name => {
-  expect(getNameError(name)).toEqual(expect.any(String))
+test.each(['', '  ', 'a/b', 'a:b', '.', '..', 'a\0b', 'a'.repeat(256)])('validateName rejects %j', name => {
+  expect(() => validateName(name)).toThrow(expect.objectContaining({ code: 'INVALID_NAME', userMessage: expect.any(String) }))
 })
 
-test.each(['notes..txt', '.gitignore', '\'; DROP TABLE files; --', '😀'.repeat(255)])('getNameError accepts %j', name => {
-  expect(getNameError(name)).toBeNull()
+test.each(['notes..txt', '.gitignore', '\'; DROP TABLE files; --', '😀'.repeat(255)])('validateName accepts %j', name => {
+  expect(validateName(name)).toBe(name)
 })
 
 test.each([
@@ -31,6 +31,6 @@ test.each([
 
 test('sanitizeName returns a valid name for any text', () => {
   fc.assert(fc.property(fc.string({ unit: 'binary', maxLength: 400, size: 'max' }), text => {
-    expect(getNameError(sanitizeName(text))).toBeNull()
+    expect(() => validateName(sanitizeName(text))).not.toThrow()
   }), { seed: 1 })
 })
