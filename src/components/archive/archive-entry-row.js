@@ -5,6 +5,7 @@ import Folder from 'lucide-react-native/icons/folder'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Icon } from '#src/components/common/icon.js'
+import { Skeleton } from '#src/components/common/skeleton.js'
 import { Text } from '#src/components/common/text.js'
 import { getFileIcon } from '#src/components/file/type-icons.js'
 import { FILE_FORMATS, findFormatByExtension } from '#src/core/formats/file-formats.js'
@@ -14,15 +15,17 @@ import { spacing } from '#src/styles/spacing.js'
 import { useTheme } from '#src/styles/theme.js'
 
 const ENTRY_ROW_HEIGHT = 48
+const ICON_SIZE = 18
+const SKELETON_PATH_WIDTHS = ['44%', '58%', '70%', '52%', '38%', '64%']
 
 // In points at the default font size. Below it, the size goes under the path.
 const MIN_INLINE_WIDTH = 280
 
 function EntryIcon ({ entry }) {
   const { colors } = useTheme()
-  if (entry.skipReason || entry.isDirectory) return <Icon icon={entry.skipReason ? Ban : Folder} size={18} color='textSecondary' />
+  if (entry.skipReason || entry.isDirectory) return <Icon icon={entry.skipReason ? Ban : Folder} size={ICON_SIZE} color='textSecondary' />
   const format = FILE_FORMATS[findFormatByExtension(getExtension(entry.path)) ?? 'unknown']
-  return <Icon icon={getFileIcon(format)} size={18} color={colors.typeGroups[format.typeGroup]} />
+  return <Icon icon={getFileIcon(format)} size={ICON_SIZE} color={colors.typeGroups[format.typeGroup]} />
 }
 
 export function ArchiveEntryRow ({ entry }) {
@@ -46,10 +49,25 @@ export function ArchiveEntryRow ({ entry }) {
   )
 }
 
+export function ArchiveEntrySkeletons () {
+  return (
+    <View accessible accessibilityRole='progressbar' accessibilityLabel='Loading' style={styles.skeletons}>
+      {SKELETON_PATH_WIDTHS.map(width => (
+        <View key={width} style={styles.row}>
+          <Skeleton width={ICON_SIZE} height={ICON_SIZE} />
+          <View style={styles.labels}><Skeleton width={width} height={13} /></View>
+          <Skeleton width={40} height={10} />
+        </View>
+      ))}
+    </View>
+  )
+}
+
 const styles = StyleSheet.create({
   row: { minHeight: ENTRY_ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.page },
   labels: { flex: 1, paddingVertical: spacing.sm },
   inlineLabels: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   inlinePath: { flex: 1 },
+  skeletons: { flexShrink: 1, overflow: 'hidden' },
   skippedPath: { textDecorationLine: 'line-through' }
 })

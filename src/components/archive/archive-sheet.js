@@ -11,7 +11,6 @@ import { EmptyState } from '#src/components/common/empty-state.js'
 import { ErrorState } from '#src/components/common/error-state.js'
 import { JobProgress } from '#src/components/common/job-progress.js'
 import { Sheet } from '#src/components/common/sheet.js'
-import { SkeletonRows } from '#src/components/common/skeleton-rows.js'
 import { TypeTile } from '#src/components/file/type-tile.js'
 import { useItemActions } from '#src/components/file/use-item-actions.js'
 import { usePickDirectory } from '#src/components/file/use-pick-directory.js'
@@ -19,7 +18,7 @@ import { formatCount, formatSize } from '#src/core/formats/format-values.js'
 import { useArchive } from '#src/hooks/use-archive.js'
 import { sizes, spacing } from '#src/styles/spacing.js'
 
-import { ArchiveEntryRow } from './archive-entry-row.js'
+import { ArchiveEntryRow, ArchiveEntrySkeletons } from './archive-entry-row.js'
 import { useExtraction } from './use-extraction.js'
 
 const SHEET_HEIGHT = 540
@@ -68,7 +67,7 @@ function ArchiveEntries ({ archive, error, onOpenInOtherApp }) {
   if (error) {
     return <ErrorState title="Can't preview this file." error={error} action={{ label: 'Open in…', variant: 'secondary', onPress: onOpenInOtherApp }} />
   }
-  if (!archive) return <SkeletonRows />
+  if (!archive) return <ArchiveEntrySkeletons />
   if (archive.entries.length === 0) return <EmptyState drawing='directory' title='Empty archive' message='There is nothing to extract.' />
   return <EntryList archive={archive} />
 }
