@@ -11,10 +11,14 @@ import { listSelectedFileIds, querySelection } from './selection-sql.js'
 // Bounds the rows that one task converts on the JavaScript thread.
 const READ_BATCH_SIZE = 500
 
-export async function readSelectedFiles (library, { fileIds = [] }) {
+async function readFiles (library, fileIds) {
   const files = []
-  for (const batch of splitIntoBatches([...new Set(fileIds)], READ_BATCH_SIZE)) files.push(...await getFiles(library, { fileIds: batch }))
+  for (const batch of splitIntoBatches(fileIds, READ_BATCH_SIZE)) files.push(...await getFiles(library, { fileIds: batch }))
   return files
+}
+
+export function readSelectedFiles (library, { fileIds }) {
+  return readFiles(library, [...new Set(fileIds)])
 }
 
 export async function readSelectedDirectories (library, { directoryIds = [] }) {
@@ -40,7 +44,7 @@ export async function assertSelectionAccessible (library, selection) {
 export async function readSelectionTree (library, selection) {
   const [{ ids }] = await querySelection(library.database, selection, 'SELECT json_group_array(id) AS ids FROM selected_directories')
   const directories = await readSelectedDirectories(library, { directoryIds: JSON.parse(ids) })
-  const files = await readSelectedFiles(library, { fileIds: await listSelectedFileIds(library.database, selection) })
+  const files = await readFiles(library, await listSelectedFileIds(library.database, selection))
 
   const root = { files: [], directories: [] }
   const nodesById = new Map()
