@@ -23,6 +23,7 @@ export function TrackSummary ({ file, tags }) {
 
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: spacing.xl },
-  title: { marginBottom: spacing.xxs },
-  credits: { fontSize: 14 }
+  // A right-to-left title or artist stays aligned with the other lines.
+  title: { marginBottom: spacing.xxs, textAlign: 'left' },
+  credits: { fontSize: 14, textAlign: 'left' }
 })

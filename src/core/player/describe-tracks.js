@@ -34,7 +34,8 @@ function createLabels ({ language, role, title }, fallbackLabel) {
   const shownTitle = isTitleRedundant ? null : title
   const roleLabel = role && findRole(shownTitle ?? '') !== role ? getRoleLabel(role) : null
   const parts = [languageName && shownTitle?.includes(languageName) ? null : languageName, shownTitle, roleLabel].filter(Boolean)
-  return { label: parts.join(' · ') || fallbackLabel, shortLabel: languageName ?? parts[0] ?? fallbackLabel }
+  const shortLabel = language ? getLanguageName(language.split('-')[0]) : parts[0] ?? fallbackLabel
+  return { label: parts.join(' · ') || fallbackLabel, shortLabel }
 }
 
 function numberDuplicateLabels (tracks) {

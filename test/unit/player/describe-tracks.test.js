@@ -17,6 +17,10 @@ test.each([
   expect(describeAudio([name])[0].label).toBe(expectedLabel)
 })
 
+test('omits the region from the short label', () => {
+  expect(describeAudio(['Track 1 - [pt-BR]'])[0].shortLabel).toBe('Português')
+})
+
 test('numbers tracks that would read the same', () => {
   expect(describeAudio(['Track 1', 'Track 2']).map(track => track.label)).toEqual(['Audio', 'Audio 2'])
 })

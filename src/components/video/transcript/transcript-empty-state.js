@@ -7,11 +7,12 @@ import { Button } from '#src/components/common/button.js'
 import { Text } from '#src/components/common/text.js'
 import { spacing } from '#src/styles/spacing.js'
 
+// Each message is one line at 320 pt, which keeps the button in view.
 function describeAbsence ({ tracks, subtitles }) {
-  if (subtitles.error) return { title: 'Unreadable subtitles', message: subtitles.error.userMessage }
-  if (tracks.subtitleTrack) return { title: 'No transcript', message: 'Only subtitle files have one, not built-in subtitles.' }
-  if (tracks.subtitleTracks.length > 0) return { title: 'Subtitles are off', message: 'Choose a subtitle file to read along and search.' }
-  return { title: 'No subtitles', message: 'Load a subtitle file to read along and search.' }
+  if (subtitles.error) return { title: 'Unreadable file', message: subtitles.error.userMessage }
+  if (tracks.subtitleTrack) return { title: 'No transcript', message: 'Built-in subtitles don’t have one.' }
+  if (tracks.subtitleTracks.length > 0) return { title: 'Subtitles are off', message: 'Choose a file to read along.' }
+  return { title: 'No subtitles', message: 'Load a file to read along.' }
 }
 
 export function TranscriptEmptyState ({ player, actions }) {
@@ -32,5 +33,5 @@ export function TranscriptEmptyState ({ player, actions }) {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
   title: { textAlign: 'center', textTransform: 'uppercase' },
-  message: { maxWidth: 272, marginBottom: spacing.xs, textAlign: 'center' }
+  message: { maxWidth: 320, marginBottom: spacing.xs, textAlign: 'center' }
 })
