@@ -35,6 +35,7 @@ async function interceptSearch (page, outcome) {
 export const scenes = [
   { name: 'recent', arrange: page => showResults(page, '') },
   { name: 'results', arrange: page => showResults(page, 'quarter') },
+  { name: 'dialogue', arrange: page => showResults(page, 'we sail') },
   {
     name: 'indexing',
     async arrange (page) {

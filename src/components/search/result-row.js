@@ -2,7 +2,7 @@
 
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Play from 'lucide-react-native/icons/play'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { FileName } from '#src/components/common/file-name.js'
 import { IconButton } from '#src/components/common/icon-button.js'
@@ -16,6 +16,8 @@ import { sizes, spacing } from '#src/styles/spacing.js'
 import { HighlightedText } from './highlighted-text.js'
 
 const POSITION_UNITS = ['line', 'page', 'slide', 'sheet']
+// In a narrower window, or with larger text, the detail goes below the directory path.
+const MIN_INLINE_WIDTH = 280
 
 function describeDetail ({ file, position = {} }) {
   if (position.timeMs !== undefined) return `play from ${formatDuration(position.timeMs)}`
@@ -25,6 +27,8 @@ function describeDetail ({ file, position = {} }) {
 
 export function ResultRow ({ result, onShowMenu, ...touchableProps }) {
   const { file, directoryPath, highlightedName, snippet, position } = result
+  const { width, fontScale } = useWindowDimensions()
+  const isInline = width / fontScale >= MIN_INLINE_WIDTH
   const isDialogue = position?.timeMs !== undefined
   const detail = describeDetail(result)
   const label = [file.name, snippet?.text, directoryPath, detail].filter(Boolean).join(', ')
@@ -36,12 +40,12 @@ export function ResultRow ({ result, onShowMenu, ...touchableProps }) {
         <View style={styles.lines}>
           {highlightedName ? <HighlightedText excerpt={highlightedName} /> : <FileName name={file.name} canWrap />}
           {snippet && <HighlightedText excerpt={snippet} variant='secondary' isQuoted={isDialogue} />}
-          <View style={styles.details}>
-            <Text variant='meta' color='textTertiary' numberOfLines={1} ellipsizeMode='head' style={styles.path}>{directoryPath}</Text>
-            <View style={styles.detail}>
-              <Text variant='meta' color='textTertiary'>·</Text>
+          <View style={isInline && styles.line}>
+            <Text variant='meta' color='textTertiary' numberOfLines={1} ellipsizeMode='head' style={styles.shrinking}>{directoryPath}</Text>
+            <View style={styles.line}>
+              {isInline && <Text variant='meta' color='textTertiary'>·</Text>}
               {isDialogue && <Icon icon={Play} size={9} color='accent' isFilled />}
-              <Text variant='meta' color={isDialogue ? 'accent' : 'textTertiary'}>{detail}</Text>
+              <Text variant='meta' color={isDialogue ? 'accent' : 'textTertiary'} style={styles.shrinking}>{detail}</Text>
             </View>
           </View>
         </View>
@@ -64,7 +68,6 @@ const styles = StyleSheet.create({
   menuButton: { position: 'absolute', top: (sizes.fileRow - sizes.touchTarget) / 2, right: spacing.xs },
   snippetRow: { paddingVertical: 10 },
   lines: { flex: 1, minHeight: sizes.thumbnail, justifyContent: 'center', gap: spacing.xxs },
-  details: { flexDirection: 'row', alignItems: 'center', gap: 7 },
-  path: { flexShrink: 1 },
-  detail: { flexDirection: 'row', alignItems: 'center', gap: 7 }
+  line: { flexDirection: 'row', alignItems: 'center', gap: 7 },
+  shrinking: { flexShrink: 1 }
 })

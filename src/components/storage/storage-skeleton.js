@@ -4,11 +4,16 @@ import { StyleSheet, View } from 'react-native'
 
 import { Skeleton } from '#src/components/common/skeleton.js'
 import { SkeletonRows } from '#src/components/common/skeleton-rows.js'
+import { Columns } from '#src/components/layout/columns.js'
 import { spacing } from '#src/styles/spacing.js'
 
 import { RING_SIZE } from './ring-chart.js'
 
 export function StorageSkeleton () {
+  return <Columns first={<BreakdownSkeleton />} second={<SkeletonRows rowCount={4} />} />
+}
+
+function BreakdownSkeleton () {
   return (
     <>
       <View style={styles.breakdown}>
@@ -18,7 +23,6 @@ export function StorageSkeleton () {
         </View>
       </View>
       <Skeleton height={76} style={styles.duplicates} />
-      <SkeletonRows rowCount={4} />
     </>
   )
 }
