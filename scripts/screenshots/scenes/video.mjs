@@ -102,7 +102,7 @@ export const scenes = [
     async arrange (page) {
       await seedFiles(page, [{ path: CLIP_PATH, name: 'Evening.mp4' }, { name: 'Evening.en.srt', content: 'Not a subtitle file' }])
       await getRow(page, 'Evening.mp4').tap()
-      await page.getByText('Unreadable file').waitFor()
+      await page.getByText('Can’t read Evening.en.srt').first().waitFor()
     }
   },
   {
