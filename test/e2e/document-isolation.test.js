@@ -57,7 +57,10 @@ async function tapLinks (page, frame) {
   await page.getByText(`${serverUrl}/link`).waitFor()
   await getButton(page, 'Cancel').tap()
   await frame.getByText('script link').tap()
-  // The toast covers the links until it is dismissed.
+}
+
+// The sanitizer turns a script link into plain text. Word's pages keep it as a link, which the app refuses with a toast.
+async function dismissRefusalToast (page) {
   const toast = page.getByText('Only web and email links can be opened.')
   await toast.tap()
   await toast.waitFor({ state: 'detached' })
@@ -91,6 +94,7 @@ test('a DOCX file runs nothing and requests nothing, in either view', async () =
   const { page, problems } = await openApp()
   const frame = await openDocument(page, { name: 'a.docx', content: createWordFile() })
   await tapLinks(page, frame)
+  await dismissRefusalToast(page)
   await getButton(page, 'Show reading view').tap()
   await getButton(page, 'Show pages').waitFor()
   await tapLinks(page, frame)
