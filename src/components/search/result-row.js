@@ -2,7 +2,7 @@
 
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Play from 'lucide-react-native/icons/play'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { FileName } from '#src/components/common/file-name.js'
 import { IconButton } from '#src/components/common/icon-button.js'
@@ -11,13 +11,12 @@ import { Text } from '#src/components/common/text.js'
 import { Touchable } from '#src/components/common/touchable.js'
 import { FileThumbnail } from '#src/components/file/file-thumbnail.js'
 import { formatDuration, formatNumber, formatSize } from '#src/core/formats/format-values.js'
+import { useIsTextLarge } from '#src/hooks/use-is-text-large.js'
 import { sizes, spacing } from '#src/styles/spacing.js'
 
 import { HighlightedText } from './highlighted-text.js'
 
 const POSITION_UNITS = ['line', 'page', 'slide', 'sheet']
-// In a narrower window, or with larger text, the detail goes below the directory path.
-const MIN_INLINE_WIDTH = 280
 
 function describeDetail ({ file, position = {} }) {
   if (position.timeMs !== undefined) return `play from ${formatDuration(position.timeMs)}`
@@ -27,8 +26,7 @@ function describeDetail ({ file, position = {} }) {
 
 export function ResultRow ({ result, onShowMenu, ...touchableProps }) {
   const { file, directoryPath, highlightedName, snippet, position } = result
-  const { width, fontScale } = useWindowDimensions()
-  const isInline = width / fontScale >= MIN_INLINE_WIDTH
+  const isInline = !useIsTextLarge()
   const isDialogue = position?.timeMs !== undefined
   const detail = describeDetail(result)
   const label = [file.name, snippet?.text, directoryPath, detail].filter(Boolean).join(', ')

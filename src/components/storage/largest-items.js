@@ -1,7 +1,7 @@
 // The largest files and directories, each with a bar relative to the largest.
 
 import { Fragment } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useNavigate } from 'react-router-native'
 
 import { Divider } from '#src/components/common/divider.js'
@@ -13,12 +13,11 @@ import { Touchable } from '#src/components/common/touchable.js'
 import { ItemThumbnail } from '#src/components/file/item-thumbnail.js'
 import { formatSize } from '#src/core/formats/format-values.js'
 import { getStorageListPath } from '#src/hooks/route-paths.js'
+import { useIsTextLarge } from '#src/hooks/use-is-text-large.js'
 import { sizes, spacing } from '#src/styles/spacing.js'
 import { useTheme } from '#src/styles/theme.js'
 
 const PREVIEW_FILE_COUNT = 5
-// In a narrower window, or with larger text, the size goes below the name.
-const MIN_INLINE_WIDTH = 280
 
 export function LargestFiles ({ files }) {
   const navigate = useNavigate()
@@ -52,8 +51,7 @@ export function LargestDirectories ({ directories }) {
 }
 
 function SizeRanking ({ label, rows, children }) {
-  const { width, fontScale } = useWindowDimensions()
-  const isInline = width / fontScale >= MIN_INLINE_WIDTH
+  const isInline = !useIsTextLarge()
   if (rows.length === 0) return null
   return (
     <View style={styles.ranking}>
