@@ -2,7 +2,7 @@
 
 import Ban from 'lucide-react-native/icons/ban'
 import Folder from 'lucide-react-native/icons/folder'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { Icon } from '#src/components/common/icon.js'
 import { Skeleton } from '#src/components/common/skeleton.js'
@@ -11,15 +11,13 @@ import { getFileIcon } from '#src/components/file/type-icons.js'
 import { FILE_FORMATS, findFormatByExtension } from '#src/core/formats/file-formats.js'
 import { formatSize } from '#src/core/formats/format-values.js'
 import { getExtension } from '#src/core/library/names.js'
+import { useIsTextLarge } from '#src/hooks/use-is-text-large.js'
 import { spacing } from '#src/styles/spacing.js'
 import { useTheme } from '#src/styles/theme.js'
 
 const ENTRY_ROW_HEIGHT = 48
 const ICON_SIZE = 18
 const SKELETON_PATH_WIDTHS = ['44%', '58%', '70%', '52%', '38%', '64%']
-
-// In points at the default font size. Below it, the size goes under the path.
-const MIN_INLINE_WIDTH = 280
 
 function EntryIcon ({ entry }) {
   const { colors } = useTheme()
@@ -32,8 +30,7 @@ export function ArchiveEntryRow ({ entry }) {
   const nameIndex = entry.path.lastIndexOf('/') + 1
   const sizeLabel = entry.isDirectory ? null : formatSize(entry.sizeBytes)
   const detail = entry.skipReason ? 'Skipped' : sizeLabel
-  const { width, fontScale } = useWindowDimensions()
-  const isInline = width / fontScale >= MIN_INLINE_WIDTH
+  const isInline = !useIsTextLarge()
 
   return (
     <View accessible style={styles.row}>
