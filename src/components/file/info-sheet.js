@@ -8,12 +8,12 @@ import { Icon } from '#src/components/common/icon.js'
 import { Sheet } from '#src/components/common/sheet.js'
 import { Text } from '#src/components/common/text.js'
 import { Touchable } from '#src/components/common/touchable.js'
+import { getParentId } from '#src/core/library/records.js'
 import { useIsTextLarge } from '#src/hooks/use-is-text-large.js'
 import { useGetAncestorsQuery, useGetFileQuery, useGetSelectionTotalsQuery } from '#src/store/library/endpoints.js'
 import { createStyles } from '#src/styles/create-styles.js'
 import { sizes, spacing } from '#src/styles/spacing.js'
 
-import { getParentId } from './actions/action-target.js'
 import { getDirectoryProperties, getFileProperties } from './item-properties.js'
 import { ItemThumbnail } from './item-thumbnail.js'
 

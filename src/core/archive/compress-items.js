@@ -4,6 +4,7 @@ import { AppError, throwIfCancelled } from '#src/core/errors.js'
 import { importFiles } from '#src/core/library/import-files.js'
 import { joinName } from '#src/core/library/names.js'
 import { readSelectionTree } from '#src/core/library/read-selection.js'
+import { getParentId } from '#src/core/library/records.js'
 import { withStagingDirectory } from '#src/core/library/staging.js'
 import { INBOX_DIRECTORY_ID, VAULT_DIRECTORY_ID } from '#src/core/library/system-directories.js'
 import { getSelectionTotals } from '#src/core/library/totals.js'
@@ -27,7 +28,6 @@ async function stageTree (library, node, { outputDirectory, signal, onFileStaged
 
 // Items from several directories, as in a category, have no directory in common.
 function getTargetDirectoryId (items) {
-  const getParentId = item => item.directoryId ?? item.parentId
   if (items.every(item => getParentId(item) === getParentId(items[0]))) return getParentId(items[0])
   return items[0].isVault ? VAULT_DIRECTORY_ID : INBOX_DIRECTORY_ID
 }

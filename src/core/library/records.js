@@ -39,3 +39,6 @@ export function toDirectory (row) {
     sizeBytes: row.size_bytes
   }
 }
+
+/** The id of the directory that holds a file or a directory. */
+export const getParentId = item => item.directoryId ?? item.parentId
