@@ -9,7 +9,7 @@ import { useSettings } from '#src/hooks/use-settings.js'
 import { openFileInOtherApp, shareFiles } from '#src/store/sharing/operations.js'
 
 import { ITEM_ACTIONS } from './actions/action-definitions.js'
-import { createActionTarget } from './actions/action-target.js'
+import { classifyItems, createActionTarget } from './actions/action-target.js'
 import { useEditHandlers } from './actions/use-edit-handlers.js'
 import { useReportOperation } from './actions/use-report-operation.js'
 import { useTransferHandlers } from './actions/use-transfer-handlers.js'
@@ -46,10 +46,10 @@ export function useItemActions () {
 
   /** Returns every action as a menu option with `id` and `isDisabled`. */
   function getActions (items, { onCommit } = {}) {
-    const target = createActionTarget(items)
+    const classification = classifyItems(items)
     return ITEM_ACTIONS.map(({ isAvailable, ...action }) => ({
       ...action,
-      isDisabled: items.length === 0 || !isAvailable(target, settings),
+      isDisabled: items.length === 0 || !isAvailable(classification, settings),
       onSelect: () => runAction(action.id, items, { onCommit })
     }))
   }

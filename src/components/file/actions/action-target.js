@@ -6,24 +6,29 @@ import { getParentId } from '#src/core/library/records.js'
 
 const MAX_LABEL_LENGTH = 48
 
-/**
- * `item` is set for a single item with a full record, and `parentId` when one directory holds them all.
- * `label` names the items in a sentence. One loop reads the items, because a selection can hold the whole library.
- */
-export function createActionTarget (items) {
-  const selection = { fileIds: [], directoryIds: [] }
-  let parentId = items[0] && getParentId(items[0])
-  let isSystem = false
-  let isVault = false
-  for (const item of items) {
-    if (item.kind === 'file') selection.fileIds.push(item.id)
-    else selection.directoryIds.push(item.id)
-    if (getParentId(item) !== parentId) parentId = undefined
-    if (item.isSystem) isSystem = true
-    if (item.isVault) isVault = true
-  }
+export const listItemIds = (items, kind) => items.filter(item => item.kind === kind).map(item => item.id)
 
-  const item = items.length === 1 && items[0].name ? items[0] : undefined
-  const label = item ? `“${truncateMiddle(item.name, MAX_LABEL_LENGTH)}”` : formatCount(items.length, 'item')
-  return { selection, item, parentId, label, hasDirectories: selection.directoryIds.length > 0, isSystem, isVault }
+/**
+ * What decides an action's availability. It builds no list, because it runs on each change of a selection of any size.
+ * `item` is set for a single item with a full record.
+ */
+export function classifyItems (items) {
+  return {
+    item: items.length === 1 && items[0].name ? items[0] : undefined,
+    hasDirectories: items.some(item => item.kind === 'directory'),
+    isSystem: items.some(item => item.isSystem),
+    isVault: items.some(item => item.isVault)
+  }
+}
+
+/** `parentId` is set when one directory holds every item. `label` names the items in a sentence. */
+export function createActionTarget (items) {
+  const classification = classifyItems(items)
+  const firstParentId = items[0] && getParentId(items[0])
+  return {
+    ...classification,
+    selection: { fileIds: listItemIds(items, 'file'), directoryIds: listItemIds(items, 'directory') },
+    parentId: items.every(item => getParentId(item) === firstParentId) ? firstParentId : undefined,
+    label: classification.item ? `“${truncateMiddle(classification.item.name, MAX_LABEL_LENGTH)}”` : formatCount(items.length, 'item')
+  }
 }

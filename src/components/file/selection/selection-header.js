@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Button } from '#src/components/common/button.js'
 import { Text } from '#src/components/common/text.js'
+import { listItemIds } from '#src/components/file/actions/action-target.js'
 import { formatNumber, formatSize } from '#src/core/formats/format-values.js'
 import { useGetSelectionTotalsQuery } from '#src/store/library/endpoints.js'
 import { spacing } from '#src/styles/spacing.js'
@@ -14,16 +15,11 @@ const MIN_SINGLE_LINE_WIDTH = 375
 
 // A file's size is in its record, so only the directories need a query.
 function useTotalSize (items) {
-  const directoryIds = []
-  let fileBytes = 0
-  for (const item of items) {
-    if (item.kind === 'file') fileBytes += item.sizeBytes
-    else directoryIds.push(item.id)
-  }
+  const directoryIds = listItemIds(items, 'directory')
   const hasDirectories = directoryIds.length > 0
   const { data: totals } = useGetSelectionTotalsQuery(hasDirectories ? { selection: { fileIds: [], directoryIds } } : skipToken)
   const directoryBytes = hasDirectories ? totals?.sizeBytes ?? 0 : 0
-  return fileBytes + directoryBytes
+  return items.reduce((sum, item) => item.kind === 'file' ? sum + item.sizeBytes : sum, directoryBytes)
 }
 
 export function SelectionHeader ({ selection, minHeight }) {
