@@ -19,3 +19,6 @@
 .hljs-comment, .hljs-quote { color: var(--textTertiary); }
 .hljs-subst { color: var(--text); }
 .hljs-strong, .hljs-section { font-weight: 600; }
+
+/* Syntax colours are below 4.5:1 on the background of a match. */
+[class^='hljs-'] mark.match { color: var(--text); }
