@@ -16,6 +16,12 @@ test('highlights code, numbers its lines and names its language', async () => {
   expect(await page.getByText(/^Python · 4 lines/).count()).toBe(1)
 })
 
+test('omits the language from the summary on a narrow screen', async () => {
+  const { page } = await openApp({ viewport: { width: 320, height: 568 } })
+  await openDocument(page, { name: 'main.py', content: 'import os\nimport sys' })
+  expect(await page.getByText('2 lines · 20 B', { exact: true }).count()).toBe(1)
+})
+
 test('wraps long lines on request', async () => {
   const { page } = await openApp()
   await openDocument(page, { name: 'main.js', content: 'call(); '.repeat(40) })

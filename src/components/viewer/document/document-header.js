@@ -8,6 +8,7 @@ import Presentation from 'lucide-react-native/icons/presentation'
 import Search from 'lucide-react-native/icons/search'
 import Table from 'lucide-react-native/icons/table'
 import TextWrap from 'lucide-react-native/icons/text-wrap'
+import { useWindowDimensions } from 'react-native'
 
 import { IconButton } from '#src/components/common/icon-button.js'
 import { useOverlays } from '#src/components/overlay/use-overlays.js'
@@ -15,6 +16,9 @@ import { formatCount, formatSize } from '#src/core/formats/format-values.js'
 import { TEXT_ENCODINGS } from '#src/core/formats/text-encodings.js'
 
 import { ViewerHeader } from '../viewer-header.js'
+
+// The window's width divided by the font scale, below which a summary of three parts is truncated.
+const MIN_FULL_SUMMARY_WIDTH = 380
 
 const FORMAT_NAMES = {
   docx: 'Word',
@@ -42,16 +46,18 @@ const MODE_BUTTONS = {
   slides: { icon: Presentation, label: 'Show slides' }
 }
 
-function getSummary (file, { format = file.format, languageName, count, countUnit }) {
+function getSummary (file, { format = file.format, languageName, count, countUnit }, isCompact) {
   // A grammar that serves several languages has a name such as "HTML, XML".
   const codeName = languageName && !languageName.includes(',') ? languageName : file.extension.toUpperCase()
   // "PowerPoint" would crowd out the slide count, which implies it.
-  const typeName = countUnit === 'slide' ? null : FORMAT_NAMES[format] ?? codeName
+  const typeName = countUnit === 'slide' || (isCompact && count > 0) ? null : FORMAT_NAMES[format] ?? codeName
   return [typeName, count > 0 && formatCount(count, countUnit), formatSize(file.sizeBytes)].filter(Boolean).join(' · ')
 }
 
 export function DocumentHeader ({ file, status, controller, onFind, style }) {
   const { showMenu } = useOverlays()
+  const { width, fontScale } = useWindowDimensions()
+  const isCompact = width / fontScale < MIN_FULL_SUMMARY_WIDTH
   const { otherMode, isWrapped, encoding } = status
   const canWrap = isWrapped !== undefined
   const wrapAction = { icon: TextWrap, label: isWrapped ? 'Unwrap lines' : 'Wrap lines' }
@@ -76,5 +82,5 @@ export function DocumentHeader ({ file, status, controller, onFind, style }) {
     </>
   )
 
-  return <ViewerHeader file={file} subtitle={getSummary(file, status)} actions={actions} extraOptions={extraOptions} style={style} />
+  return <ViewerHeader file={file} subtitle={getSummary(file, status, isCompact)} actions={actions} extraOptions={extraOptions} style={style} />
 }
