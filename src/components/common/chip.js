@@ -12,7 +12,8 @@ import { Touchable } from './touchable.js'
 
 export function Chip ({ label, icon, isSelected = false, style, ...touchableProps }) {
   const styles = useStyles()
-  const color = isSelected ? 'accent' : 'textSecondary'
+  // The accent on its own wash has a contrast below 4.5 in the light theme.
+  const color = isSelected ? 'text' : 'textSecondary'
   return (
     <Touchable label={label} aria-selected={isSelected} style={[styles.target, style]} {...touchableProps}>
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
