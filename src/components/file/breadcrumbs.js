@@ -52,7 +52,7 @@ export function Breadcrumbs ({ segments, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  margin: { width: spacing.page, alignItems: 'flex-end' },
+  margin: { width: spacing.page, alignItems: 'center' },
   scrollView: { flex: 1 },
   content: { minHeight: sizes.touchTarget, alignItems: 'center', gap: 6, paddingRight: spacing.sm },
   ancestor: { alignItems: 'center', justifyContent: 'center' },
