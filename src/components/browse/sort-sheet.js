@@ -1,10 +1,7 @@
 // Chooses a sort key and a direction. It stays open, so that both can be set in one visit.
 
-import Check from 'lucide-react-native/icons/check'
-
 import { Divider } from '#src/components/common/divider.js'
-import { Icon } from '#src/components/common/icon.js'
-import { Row } from '#src/components/common/row.js'
+import { OptionRow } from '#src/components/common/option-row.js'
 import { SegmentedControl } from '#src/components/common/segmented-control.js'
 import { Sheet } from '#src/components/common/sheet.js'
 import { SORT_DIRECTION_OPTIONS } from '#src/components/file/sort-options.js'
@@ -23,11 +20,10 @@ export function SortSheet ({ isOpen, onClose, keyOptions, order, onChange }) {
     <Sheet isOpen={isOpen} onClose={onClose} title='Sort by' footer={directionControl}>
       <Divider />
       {keyOptions.map(({ value, label }) => (
-        <Row
+        <OptionRow
           key={value}
           label={label}
           isSelected={value === order.sortKey}
-          trailing={value === order.sortKey && <Icon icon={Check} size={18} color='accent' />}
           onPress={() => onChange({ sortKey: value })}
         />
       ))}

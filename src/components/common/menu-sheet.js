@@ -1,10 +1,7 @@
 // A sheet of actions or choices. Selecting one closes the sheet and then calls its onSelect.
 
-import Check from 'lucide-react-native/icons/check'
-
 import { Divider } from './divider.js'
-import { Icon } from './icon.js'
-import { Row } from './row.js'
+import { OptionRow } from './option-row.js'
 import { Sheet } from './sheet.js'
 
 export function MenuSheet ({ options, onClose, ...sheetProps }) {
@@ -17,7 +14,7 @@ export function MenuSheet ({ options, onClose, ...sheetProps }) {
     <Sheet onClose={onClose} {...sheetProps}>
       {options.map((option, index) => [
         (index === 0 || option.startsGroup) && <Divider key={`divider-${index}`} />,
-        <Row
+        <OptionRow
           key={index}
           label={option.label}
           detail={option.detail}
@@ -27,7 +24,6 @@ export function MenuSheet ({ options, onClose, ...sheetProps }) {
           color={option.isDestructive ? 'error' : undefined}
           isSelected={option.isSelected}
           isDisabled={option.isDisabled}
-          trailing={option.isSelected && <Icon icon={Check} size={18} color='accent' />}
           onPress={() => selectOption(option)}
         />
       ])}
