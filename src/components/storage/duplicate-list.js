@@ -82,6 +82,6 @@ const useStyles = createStyles(({ colors }) => ({
   link: { justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
   selectedRow: { backgroundColor: colors.accentWash },
-  file: { flex: 1, minHeight: sizes.fileRow, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingLeft: spacing.page, paddingVertical: spacing.xs },
+  file: { flex: 1, minHeight: sizes.fileRow, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingLeft: spacing.page, paddingVertical: spacing.sm },
   labels: { flex: 1 }
 }))
