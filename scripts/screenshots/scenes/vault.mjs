@@ -39,6 +39,8 @@ export const scenes = [
       await getRow(page, 'Recovery codes.txt').waitFor()
       await openTab(page, 'Settings')
       await page.getByRole('switch', { name: 'Use vault' }).tap()
+      // A tap dismisses the toast, which would cover the page's button.
+      await page.getByRole('alert').tap()
       await openTab(page, 'Browse')
     }
   },
