@@ -19,7 +19,7 @@ export function Stepper ({ label, value, onDecrement, onIncrement, canDecrement 
     <View style={styles.stepper}>
       <RepeatButton icon={Minus} label={`Decrease ${label}`} isDisabled={!canDecrement} onPress={onDecrement} />
       <View style={styles.value}>
-        <Text variant='secondary' color='text' aria-live='polite'>{value}</Text>
+        <Text variant='secondary' color={canDecrement || canIncrement ? 'text' : 'textTertiary'} aria-live='polite'>{value}</Text>
       </View>
       <RepeatButton icon={Plus} label={`Increase ${label}`} isDisabled={!canIncrement} onPress={onIncrement} />
     </View>
