@@ -5,6 +5,7 @@ import { readFileSync } from 'node:fs'
 import { formatSize } from '#src/core/formats/format-values.js'
 import { openApp } from '#test/support/chromium/open-app.js'
 
+const NO_BREAK_SPACE = '\u00a0'
 const PDF_BYTES = readFileSync('dev/sample-library/files/Inbox/Q3 board report.pdf')
 
 function sharePdf (controls, base64) {
@@ -21,7 +22,7 @@ test('acceptance 1: a PDF shared on a fresh install is in Inbox with its size, a
   const { page } = await openApp({ library: 'empty', beforeLaunch: [sharePdf, PDF_BYTES.toString('base64')] })
 
   const row = page.getByRole('button', { name: /^Report\.pdf/ })
-  expect(await row.innerText()).toContain(formatSize(PDF_BYTES.length))
+  expect(await row.innerText()).toContain(formatSize(PDF_BYTES.length).replace(' ', NO_BREAK_SPACE))
 
   await row.tap()
 
