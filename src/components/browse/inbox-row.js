@@ -2,7 +2,7 @@
 
 import { SectionLabel } from '#src/components/common/section-label.js'
 import { ITEM_ACTIONS } from '#src/components/file/actions/action-definitions.js'
-import { createActionTarget } from '#src/components/file/actions/action-target.js'
+import { classifyItems } from '#src/components/file/actions/action-target.js'
 import { ItemRow } from '#src/components/file/item-row.js'
 import { memoizeItemComponent } from '#src/components/file/memoize-item-component.js'
 
@@ -14,8 +14,8 @@ const IGNORED_PRESSES = { onPress: () => {}, onLongPress: () => {} }
 
 export const InboxRow = memoizeItemComponent(function InboxRow ({ groupLabel, isSwiped, setSwipedItemId, onRunAction, ...rowProps }) {
   const { item, isSelecting } = rowProps
-  const target = createActionTarget([item])
-  const actions = SWIPE_ACTIONS.filter(action => action.isAvailable(target)).map(action => ({ ...action, onSelect: () => onRunAction(action.id, [item]) }))
+  const classification = classifyItems([item])
+  const actions = SWIPE_ACTIONS.filter(action => action.isAvailable(classification)).map(action => ({ ...action, onSelect: () => onRunAction(action.id, [item]) }))
 
   return (
     <>

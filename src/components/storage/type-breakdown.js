@@ -6,10 +6,11 @@ import { useNavigate } from 'react-router-native'
 
 import { Text } from '#src/components/common/text.js'
 import { Touchable } from '#src/components/common/touchable.js'
+import { useColumnCount } from '#src/components/layout/columns.js'
 import { formatSize } from '#src/core/formats/format-values.js'
 import { TYPE_GROUP_LABELS } from '#src/core/formats/type-group-labels.js'
 import { getStorageListPath } from '#src/hooks/route-paths.js'
-import { sizes, spacing } from '#src/styles/spacing.js'
+import { spacing } from '#src/styles/spacing.js'
 import { useTheme } from '#src/styles/theme.js'
 
 import { RING_SIZE, RingChart } from './ring-chart.js'
@@ -23,7 +24,7 @@ const MIN_STACKED_WIDTH = 100
 export function TypeBreakdown ({ typeTotals, sizeBytes }) {
   const navigate = useNavigate()
   const { width, fontScale } = useWindowDimensions()
-  const pageWidth = width >= sizes.wideLayout ? width / 2 : width
+  const pageWidth = width / useColumnCount()
   const columnWidth = (pageWidth - COLUMN_GAP) / 2 - spacing.page
   const isSingleColumn = columnWidth < MIN_STACKED_WIDTH * fontScale
   const isStacked = !isSingleColumn && columnWidth < MIN_INLINE_WIDTH * fontScale

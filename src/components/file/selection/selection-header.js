@@ -1,12 +1,13 @@
 // The header during multi-select: Cancel, the count and size, and All or None.
 
 import { skipToken } from '@reduxjs/toolkit/query'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { Button } from '#src/components/common/button.js'
 import { Text } from '#src/components/common/text.js'
 import { listItemIds } from '#src/components/file/actions/action-target.js'
 import { formatNumber, formatSize } from '#src/core/formats/format-values.js'
+import { useScaledWidth } from '#src/hooks/use-scaled-width.js'
 import { useGetSelectionTotalsQuery } from '#src/store/library/endpoints.js'
 import { spacing } from '#src/styles/spacing.js'
 import { MAX_BAR_FONT_SCALE } from '#src/styles/typography.js'
@@ -25,8 +26,7 @@ function useTotalSize (items) {
 export function SelectionHeader ({ selection, minHeight }) {
   const { selectedItems, isAllSelected, selectAll, selectNone, endSelection } = selection
   const sizeBytes = useTotalSize(selectedItems)
-  const { width, fontScale } = useWindowDimensions()
-  const separator = width / fontScale < MIN_SINGLE_LINE_WIDTH ? '\n' : ' · '
+  const separator = useScaledWidth() < MIN_SINGLE_LINE_WIDTH ? '\n' : ' · '
   const sizeSuffix = selectedItems.length > 0 ? separator + formatSize(sizeBytes) : ''
   return (
     <View style={[styles.header, { minHeight }]}>

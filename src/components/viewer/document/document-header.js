@@ -8,16 +8,16 @@ import Presentation from 'lucide-react-native/icons/presentation'
 import Search from 'lucide-react-native/icons/search'
 import Table from 'lucide-react-native/icons/table'
 import TextWrap from 'lucide-react-native/icons/text-wrap'
-import { useWindowDimensions } from 'react-native'
 
 import { IconButton } from '#src/components/common/icon-button.js'
 import { useOverlays } from '#src/components/overlay/use-overlays.js'
 import { formatCount, formatSize } from '#src/core/formats/format-values.js'
 import { TEXT_ENCODINGS } from '#src/core/formats/text-encodings.js'
+import { useScaledWidth } from '#src/hooks/use-scaled-width.js'
 
 import { ViewerHeader } from '../viewer-header.js'
 
-// The window's width divided by the font scale, below which a summary of three parts is truncated.
+// The scaled width below which a summary of three parts is truncated.
 const MIN_FULL_SUMMARY_WIDTH = 380
 
 const FORMAT_NAMES = {
@@ -56,8 +56,7 @@ function getSummary (file, { format = file.format, languageName, count, countUni
 
 export function DocumentHeader ({ file, status, controller, onFind, style }) {
   const { showMenu } = useOverlays()
-  const { width, fontScale } = useWindowDimensions()
-  const isCompact = width / fontScale < MIN_FULL_SUMMARY_WIDTH
+  const isCompact = useScaledWidth() < MIN_FULL_SUMMARY_WIDTH
   const { otherMode, isWrapped, encoding } = status
   const canWrap = isWrapped !== undefined
   const wrapAction = { icon: TextWrap, label: isWrapped ? 'Unwrap lines' : 'Wrap lines' }
